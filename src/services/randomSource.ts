@@ -1,0 +1,5 @@
+export interface RandomSource {
+  createUuid(): string;
+  /** A 32-bit integer. */
+  createSeed(): number;
+}
