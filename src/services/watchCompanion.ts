@@ -12,11 +12,11 @@ export interface WatchDisplay {
 export interface WatchSession {
   updateDisplay(display: WatchDisplay): void;
   playHaptic(kind: HapticKind): void;
-  endSession(): void;
+  close(): void;
 }
 
 export interface WatchCompanion {
   /** False on Android, where a session does nothing. */
   readonly isSupported: boolean;
-  startSession(onCommand: (command: WatchCommand) => void): WatchSession;
+  openSession(onCommand: (command: WatchCommand) => void): WatchSession;
 }
