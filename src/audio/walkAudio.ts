@@ -1,17 +1,112 @@
 import type { Cue } from '../model/cue';
+import type { AudioServices, AudioSettings } from './audioDependencies';
+import { createBackgroundLoop } from './backgroundLoop';
+import { runCueSequence, SESSION_CHANGE_TIMEOUT_MS, type CueFailure } from './cueSequence';
+import { waitForDelay, waitForPromise } from './waiting';
+
+/** Short, because a headphone disconnect pauses the walk with the loop on the speaker. */
+export const PAUSE_FADE_OUT_MS = 200;
+export const CLOSE_FADE_OUT_MS = 1500;
 
 /** All sound of one walk. No method throws or rejects. */
 export interface WalkAudio {
   /**
    * Plays `cue` in the chosen voice, and resolves once music is restored: after completion, failure,
-   * timeout or `stopCue`, and at once during a call. A cue that is still playing is stopped first.
+   * timeout or `stopCue`, and at once during a call or a pause. A cue that is still playing is
+   * stopped first.
    */
-  playCue(cue: Cue): Promise<void>;
+  playCue(cue: Cue, onFailure?: (failure: CueFailure) => void): Promise<void>;
   stopCue(): void;
   /** The audio starts paused. Pausing also stops the current cue. */
   setPaused(isPaused: boolean): void;
   /** Called on every 1 s tick of the walk. */
   handleTick(): void;
-  /** Resolves once every player, timer and subscription is released. */
+  /**
+   * Resolves once every player, timer and subscription is released. A stopped cue's release delay
+   * and the loop's fade-out run on `Clock` timers, so stop `BackgroundRuntime` only afterwards.
+   */
   close(): Promise<void>;
+  /** Silences everything and restores music without waiting for any timer. */
+  closeImmediately(): void;
+}
+
+export function openWalkAudio(
+  services: AudioServices,
+  getSettings: () => AudioSettings,
+): WalkAudio {
+  const { audioInterruptions, audioOutput, clock, speechSynthesizer } = services;
+  const session = audioOutput.openSession();
+  const backgroundLoop = createBackgroundLoop(clock, session);
+  const unsubscribeFromCalls = audioInterruptions.subscribeToCalls(handleCallChange);
+  let state: 'paused' | 'running' | 'closed' = 'paused';
+  let cueAbortController: AbortController | undefined;
+  let lastCue = Promise.resolve();
+
+  function stopCue(): void {
+    cueAbortController?.abort();
+  }
+
+  function playCue(cue: Cue, onFailure?: (failure: CueFailure) => void): Promise<void> {
+    stopCue();
+    if (state !== 'running' || audioInterruptions.isCallActive()) return lastCue;
+    cueAbortController = new AbortController();
+    const { signal } = cueAbortController;
+    const settings = getSettings();
+    const context = { clock, speechSynthesizer, session, cue, volume: settings.voiceVol, signal };
+    lastCue = lastCue.then(() =>
+      runCueSequence({ ...context, settings, backgroundLoop, onFailure }),
+    );
+    return lastCue;
+  }
+
+  function handleCallChange(isCallActive: boolean): void {
+    if (isCallActive) {
+      stopCue();
+      backgroundLoop.stopSound(0);
+    } else {
+      updateBackgroundLoop();
+    }
+  }
+
+  function updateBackgroundLoop(): void {
+    const { backgroundSound } = getSettings();
+    if (state === 'running' && backgroundSound) backgroundLoop.startSound(backgroundSound);
+    else backgroundLoop.stopSound(PAUSE_FADE_OUT_MS);
+  }
+
+  function setPaused(isPaused: boolean): void {
+    if (state === 'closed') return;
+    state = isPaused ? 'paused' : 'running';
+    if (isPaused) stopCue();
+    handleCallChange(audioInterruptions.isCallActive());
+  }
+
+  function handleTick(): void {
+    if (state === 'closed') return;
+    // The call state is polled too, since a suspended process can miss the event.
+    handleCallChange(audioInterruptions.isCallActive());
+    session.recoverPlayback();
+  }
+
+  function stopAllSound(fadeOutMs: number): void {
+    if (state !== 'closed') unsubscribeFromCalls();
+    state = 'closed';
+    stopCue();
+    backgroundLoop.stopSound(fadeOutMs);
+  }
+
+  async function close(): Promise<void> {
+    stopAllSound(CLOSE_FADE_OUT_MS);
+    if (backgroundLoop.hasPlayer()) await waitForDelay(clock, CLOSE_FADE_OUT_MS);
+    backgroundLoop.stopSound(0);
+    await lastCue;
+    await waitForPromise({ clock, timeoutMs: SESSION_CHANGE_TIMEOUT_MS }, () => session.close());
+  }
+
+  function closeImmediately(): void {
+    stopAllSound(0);
+    void session.close();
+  }
+
+  return { playCue, stopCue, setPaused, handleTick, close, closeImmediately };
 }
