@@ -13,6 +13,7 @@ export const PAIRING_SITUATIONS = [
   'bluetoothOff',
   'permissionRefused',
   'unavailable',
+  'watchAppInstalled',
 ] as const;
 export type PairingSituation = (typeof PAIRING_SITUATIONS)[number];
 
@@ -41,6 +42,7 @@ function planSearch(situation: PairingSituation): [delayMs: number, search: Sens
         [STAND_IN_SEARCH_MS, { status: 'finished', sensors: STAND_IN_SENSORS }],
       ];
     case 'noneNearby':
+    case 'watchAppInstalled':
       return [[STAND_IN_SEARCH_MS, { status: 'finished', sensors: [] }]];
     default:
       return [[1, { status: situation, sensors: [] }]];
@@ -65,5 +67,6 @@ export function createStandInPairing(clock: Clock): StandInPairing {
       new Promise((resolve) => {
         clock.startTimeout(STAND_IN_CONNECTION_MS, () => resolve(situation === 'sensorsNearby'));
       }),
+    isWatchAppInstalled: async () => situation === 'watchAppInstalled',
   };
 }

@@ -23,4 +23,6 @@ export interface HeartSensorPairing {
   searchSensors(onChange: (search: SensorSearch) => void): Unsubscribe;
   /** Connects, subscribes to the heart rate and disconnects. Resolves to false on any failure. */
   verifySensor(sensorId: string): Promise<boolean>;
+  /** True when the paired Apple Watch has the companion app. Never rejects. */
+  isWatchAppInstalled(): Promise<boolean>;
 }
