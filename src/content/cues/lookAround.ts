@@ -1,0 +1,134 @@
+import type { CuePool } from './cuePool';
+
+export const LOOK_AROUND_POOLS: readonly CuePool[] = [
+  {
+    phase: 'lookAround',
+    kind: 'guide',
+    step: null,
+    sentences: {
+      'look-around-guide-01': {
+        ko: '걸음을 조금 늦추고, 주변을 천천히 둘러보세요.',
+        en: 'Ease your pace a little and take a slow look around.',
+      },
+      'look-around-guide-02': {
+        ko: '고개를 들고, 길이 이어지는 먼 곳을 바라보세요.',
+        en: 'Lift your head and look along the way into the distance.',
+      },
+      'look-around-guide-03': {
+        ko: '앞을 살핀 뒤, 왼쪽에 무엇이 있는지 잠깐 보세요.',
+        en: 'Check the way ahead, then glance at what is on your left.',
+      },
+      'look-around-guide-04': {
+        ko: '길이 안전하다면, 오른쪽 풍경에도 눈길을 주세요.',
+        en: 'If the way is clear, give the view on your right a glance.',
+      },
+      'look-around-guide-05': {
+        ko: '처음 온 여행자처럼 이곳을 둘러보세요.',
+        en: 'Look around like a traveller who has just arrived.',
+      },
+      'look-around-guide-06': {
+        ko: '평소라면 지나쳤을 작은 것 하나를 찾아보세요.',
+        en: 'Find something small that you would usually pass by.',
+      },
+      'look-around-guide-07': {
+        ko: '앞을 보면서, 시야의 양쪽 끝까지 함께 느껴 보세요.',
+        en: 'While you look ahead, take in the edges of your vision too.',
+      },
+      'look-around-guide-08': {
+        ko: '주변에서 가장 오래되어 보이는 것은 무엇인가요?',
+        en: 'What looks like the oldest thing around you?',
+      },
+      'look-around-guide-09': {
+        ko: '주변에서 마음에 드는 것 하나를 찾아보세요.',
+        en: 'Find something around you that you like.',
+      },
+      'look-around-guide-10': {
+        ko: '사물과 사물 사이의 빈 공간을 바라보세요.',
+        en: 'Look at the empty space between things.',
+      },
+      'look-around-guide-11': {
+        ko: '주변에 살아 있는 것이 있는지 살펴보세요.',
+        en: 'See whether there is anything alive around you.',
+      },
+      'look-around-guide-12': {
+        ko: '누군가의 손길이 닿은 흔적을 찾아보세요.',
+        en: 'Look for a trace left by someone’s hands.',
+      },
+      'look-around-guide-13': {
+        ko: '이곳에서 계절을 알려 주는 것이 있나요?',
+        en: 'Is there anything here that tells you the season?',
+      },
+      'look-around-guide-14': {
+        ko: '발밑이 안전할 때, 눈높이보다 조금 위를 보세요.',
+        en: 'When your footing is safe, look a little above eye level.',
+      },
+      'look-around-guide-15': {
+        ko: '가까운 곳에서 먼 곳으로 시선을 천천히 옮겨 보세요.',
+        en: 'Move your gaze slowly from near to far.',
+      },
+      'look-around-guide-16': {
+        ko: '주변에 되풀이되는 모양이나 무늬가 있나요?',
+        en: 'Is there a shape or pattern that repeats around you?',
+      },
+      'look-around-guide-17': {
+        ko: '이곳은 탁 트여 있나요, 아늑하게 둘러싸여 있나요?',
+        en: 'Does this place feel wide open, or sheltered?',
+      },
+      'look-around-guide-18': {
+        ko: '주변을 둘러보며, 공기에 어떤 냄새가 있는지 맡아 보세요.',
+        en: 'As you look around, notice any scent in the air.',
+      },
+      'look-around-guide-19': {
+        ko: '좋다 싫다 가리지 말고, 주변을 있는 그대로 보세요.',
+        en: 'See your surroundings as they are, without liking or disliking.',
+      },
+      'look-around-guide-20': {
+        ko: '조금 전과 비교해 주변이 어떻게 달라졌나요?',
+        en: 'How have your surroundings changed in the last little while?',
+      },
+      'look-around-guide-21': {
+        ko: '마주치는 모든 것에 다정한 눈길을 보내 보세요.',
+        en: 'Give a kind look to everything you come across.',
+      },
+      'look-around-guide-22': {
+        ko: '지금 걷고 있는 나도 이 풍경의 일부예요.',
+        en: 'You, walking here, are part of this scene too.',
+      },
+    },
+  },
+  {
+    phase: 'lookAround',
+    kind: 'return',
+    step: null,
+    sentences: {
+      'look-around-return-01': {
+        ko: '생각에 잠겼다면, 고개를 들고 다시 주변을 보세요.',
+        en: 'If you were lost in thought, lift your head and look around again.',
+      },
+      'look-around-return-02': {
+        ko: '마음이 안으로만 향했다면, 주변으로 넓게 열어 보세요.',
+        en: 'If your mind has turned inward, open it to what is around you.',
+      },
+      'look-around-return-03': {
+        ko: '생각하는 사이 어디까지 왔는지 주변을 둘러보세요.',
+        en: 'Look around and see how far you came while you were thinking.',
+      },
+      'look-around-return-04': {
+        ko: '놓친 풍경은 보내 주고, 지금 주변을 둘러보세요.',
+        en: 'Let the views you missed go, and look around you now.',
+      },
+      'look-around-return-05': {
+        ko: '마음이 떠돌 때는 주변의 한 가지에 눈길을 주세요.',
+        en: 'When your mind roams, let your eyes find something around you.',
+      },
+      'look-around-return-06': {
+        ko: '걱정은 잠시 접어 두고, 주변에 호기심을 가져 보세요.',
+        en: 'Put worries aside for now, and be curious about what’s around you.',
+      },
+      'look-around-return-07': {
+        ko: '딴생각에서 돌아왔다면, 주변과 새로 인사해 보세요.',
+        en: 'As you come back from a thought, greet the world around you anew.',
+      },
+    },
+  },
+];
