@@ -32,8 +32,12 @@ export function subscribeToSensor(
     extendDeadline();
     try {
       const adapterState = await central.getAdapterState();
-      if (adapterState === 'on' && isSubscribed) await central.connectSensor(sensorId);
-      else deadlineMs = null;
+      if (adapterState === 'on' && isSubscribed) {
+        await central.connectSensor(sensorId);
+        extendDeadline();
+      } else {
+        deadlineMs = null;
+      }
     } catch {
       deadlineMs = null;
     }
