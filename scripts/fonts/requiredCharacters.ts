@@ -1,0 +1,44 @@
+import { CUE_DEFINITIONS } from '../../src/content/cues/cueDefinitions';
+import { resources } from '../../src/i18n/resources';
+import type { Language } from '../../src/model/cue';
+
+const PRINTABLE_ASCII = String.fromCodePoint(
+  ...Array.from({ length: 0x7f - 0x20 }, (_, index) => 0x20 + index),
+);
+/** Separators and signs that components place between strings. */
+const PUNCTUATION = '·–—…’';
+/** Control, format and non-ASCII space characters have no outline, so any font can supply them. */
+const INVISIBLE_CHARACTER = /[\p{C}\p{Z}]/u;
+
+function collectStrings(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return Object.values(value as object).flatMap(collectStrings);
+}
+
+/** Every month, weekday and day period, and a number with each separator. */
+function getIntlSamples(language: Language): string[] {
+  const dateFormat = new Intl.DateTimeFormat(language, {
+    dateStyle: 'full',
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
+  const dates = Array.from({ length: 12 }, (_, monthIndex) =>
+    dateFormat.format(Date.UTC(2024, monthIndex, 1, 2 * monthIndex)),
+  );
+  return [...dates, new Intl.NumberFormat(language).format(-1234.5)];
+}
+
+/** Returns the sorted, distinct characters that the app can show in `language`. */
+export function getRequiredCharacters(language: Language): string[] {
+  const text = [
+    PRINTABLE_ASCII,
+    PUNCTUATION,
+    ...collectStrings(resources[language]),
+    ...CUE_DEFINITIONS.map((cue) => (language === 'ko' ? cue.textKo : cue.textEn)),
+    ...getIntlSamples(language),
+  ].join('');
+  // Titles and buttons are set in capitals.
+  return [...new Set(text + text.toUpperCase())]
+    .filter((character) => character === ' ' || !INVISIBLE_CHARACTER.test(character))
+    .sort();
+}
