@@ -1,0 +1,12 @@
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
+
+/** expo-task-manager always adds the `fetch` background mode, which the app does not use. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    const modes = infoPlist.UIBackgroundModes as string[];
+    infoPlist.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+
+export default withoutBackgroundFetch;
