@@ -1,0 +1,121 @@
+import type { AudioOutput, AudioSession, LoopSound } from '../../services/audioOutput';
+import {
+  createClipPlayer,
+  createLoopPlayer,
+  type Player,
+  type PlayerLibrary,
+} from './expoAudioPlayers';
+import { createIosKeepAlive, type BackgroundTasks } from './iosKeepAlive';
+import { createSessionModeController, type SessionLibrary, type SessionMode } from './sessionMode';
+
+export interface ExpoAudioOutputDependencies {
+  library: PlayerLibrary & SessionLibrary;
+  /** Metro asset ids by cue id. */
+  clipAssets: Readonly<Record<string, number>>;
+  soundAssets: Readonly<Record<LoopSound, number>>;
+  /** Given on iOS only, where it turns on the silent loop. */
+  backgroundTasks?: BackgroundTasks;
+}
+
+interface SessionState {
+  isDucking: boolean;
+  players: Set<Player>;
+}
+
+/**
+ * Imports no native module, so the dev entry point can play the real clips in a browser:
+ *
+ *     import * as ExpoAudio from 'expo-audio';
+ *     createExpoAudioOutput({ library: ExpoAudio, clipAssets: CLIP_ASSETS, soundAssets: SOUND_ASSETS });
+ *
+ * The phone has one audio session. Its mode is derived from the open sessions and applied through
+ * a queue, so a pause or an end in the middle of a change is applied right after that change.
+ */
+export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies): AudioOutput {
+  const { library, clipAssets, soundAssets, backgroundTasks } = dependencies;
+  const modeController = createSessionModeController(library);
+  const keepAlive =
+    backgroundTasks &&
+    createIosKeepAlive(backgroundTasks, () => createLoopPlayer(library, soundAssets.silence, 1));
+  const sessions = new Set<SessionState>();
+  let changeQueue = Promise.resolve();
+  let pendingChangeCount = 0;
+
+  function getRequiredMode(): SessionMode {
+    if (sessions.size === 0) return 'inactive';
+    return [...sessions].some(({ isDucking }) => isDucking) ? 'duckOthers' : 'mixWithOthers';
+  }
+
+  /** Players wait for the mode: under the default iOS category, `play()` stops the user's music. */
+  function startPlayers(): void {
+    const mode = getRequiredMode();
+    if (pendingChangeCount > 0 || !modeController.canPlayIn(mode)) return;
+    if (mode === 'mixWithOthers') keepAlive?.ensureLoop();
+    for (const { players } of sessions) players.forEach((player) => player.ensureStarted());
+  }
+
+  function synchronizeMode(): Promise<void> {
+    pendingChangeCount += 1;
+    changeQueue = changeQueue.then(async () => {
+      const mode = getRequiredMode();
+      if (!modeController.isApplied(mode)) {
+        keepAlive?.suspendLoop();
+        await modeController.applyMode(mode);
+      }
+      if (mode === 'inactive') keepAlive?.release();
+      pendingChangeCount -= 1;
+      startPlayers();
+    });
+    return changeQueue;
+  }
+
+  function recoverPlayback(): void {
+    if (pendingChangeCount > 0) return;
+    // A failed change to `duckOthers` is not retried, since that would cut the cue.
+    const mode = getRequiredMode();
+    if (mode === 'duckOthers' || modeController.isApplied(mode)) startPlayers();
+    else void synchronizeMode();
+  }
+
+  function getClipAsset(cueId: string): number {
+    const asset = clipAssets[cueId];
+    if (asset === undefined) throw new Error(`clipAssets has no entry for cue id "${cueId}"`);
+    return asset;
+  }
+
+  function openSession(): AudioSession {
+    const state: SessionState = { isDucking: false, players: new Set() };
+    sessions.add(state);
+    void synchronizeMode();
+
+    function addPlayer(player: Player): Player {
+      state.players.add(player);
+      startPlayers();
+      return {
+        ...player,
+        release() {
+          state.players.delete(player);
+          player.release();
+        },
+      };
+    }
+
+    return {
+      playClip: (cue, volume, onEnd) =>
+        addPlayer(createClipPlayer(library, getClipAsset(cue.id), volume, onEnd)),
+      playLoop: (sound, volume) => addPlayer(createLoopPlayer(library, soundAssets[sound], volume)),
+      recoverPlayback,
+      setDucking(isDucking) {
+        state.isDucking = isDucking;
+        return synchronizeMode();
+      },
+      close() {
+        sessions.delete(state);
+        state.players.forEach((player) => player.release());
+        return synchronizeMode();
+      },
+    };
+  }
+
+  return { openSession };
+}
