@@ -1,5 +1,4 @@
 import type { LoopPlayback } from '../services/audioOutput';
-import type { AudioSettings } from './audioDependencies';
 import type { BackgroundLoop } from './backgroundLoop';
 import {
   playCueClip,
@@ -18,7 +17,6 @@ export const SESSION_CHANGE_TIMEOUT_MS = 2000;
 export type CueFailure = 'speechFailed' | 'clipFailed';
 
 export interface CueSequence extends CueContext {
-  settings: AudioSettings;
   backgroundLoop: BackgroundLoop;
   onFailure?: (failure: CueFailure) => void;
 }

@@ -1,7 +1,7 @@
 import { getCueText, type Cue } from '../model/cue';
 import type { AudioSession, PlaybackResult } from '../services/audioOutput';
 import type { Utterance } from '../services/speechSynthesizer';
-import type { AudioServices } from './audioDependencies';
+import type { AudioServices, AudioSettings } from './audioDependencies';
 import { PHONE_VOICE_LANGUAGES, selectPhoneVoice, type PhoneVoiceChoice } from './phoneVoices';
 import { waitForPromise, waitForResult, type Interruption } from './waiting';
 
@@ -19,15 +19,15 @@ export type VoiceResult = PlaybackResult | Interruption;
 export interface CueContext extends Pick<AudioServices, 'clock' | 'speechSynthesizer'> {
   session: AudioSession;
   cue: Cue;
-  volume: number;
+  settings: AudioSettings;
   signal: AbortSignal;
 }
 
 export function playCueClip(context: CueContext): Promise<VoiceResult> {
-  const { clock, session, cue, volume, signal } = context;
+  const { clock, session, cue, settings, signal } = context;
   const timeoutMs = cue.durationMs + COMPLETION_MARGIN_MS;
   return waitForResult<PlaybackResult>({ clock, timeoutMs, signal }, (settle) => {
-    const clip = session.playClip(cue, volume, settle);
+    const clip = session.playClip(cue, settings.voiceVol, settle);
     return () => clip.release();
   });
 }
@@ -40,14 +40,19 @@ export async function prepareUtterance(
   context: CueContext,
   choice: PhoneVoiceChoice,
 ): Promise<Utterance | null> {
-  const { clock, speechSynthesizer, cue, volume, signal } = context;
+  const { clock, speechSynthesizer, cue, settings, signal } = context;
   const voices = await waitForPromise({ clock, timeoutMs: VOICE_LIST_TIMEOUT_MS, signal }, () =>
     speechSynthesizer.listVoices(),
   );
   const voice = Array.isArray(voices) ? selectPhoneVoice(voices, choice) : undefined;
   if (!voice) return null;
   const language = PHONE_VOICE_LANGUAGES[choice];
-  return { text: getCueText(cue, language), language, voiceId: voice.id, volume };
+  return {
+    text: getCueText(cue, language),
+    language,
+    voiceId: voice.id,
+    volume: settings.voiceVol,
+  };
 }
 
 /** Resolves `failed` when the speech reports an error or does not start in time. */

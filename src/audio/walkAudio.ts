@@ -1,4 +1,5 @@
 import type { Cue } from '../model/cue';
+import type { Unsubscribe } from '../services/subscription';
 import type { AudioServices, AudioSettings } from './audioDependencies';
 import { createBackgroundLoop } from './backgroundLoop';
 import { runCueSequence, SESSION_CHANGE_TIMEOUT_MS, type CueFailure } from './cueSequence';
@@ -37,10 +38,34 @@ export function openWalkAudio(
   const { audioInterruptions, audioOutput, clock, speechSynthesizer } = services;
   const session = audioOutput.openSession();
   const backgroundLoop = createBackgroundLoop(clock, session);
-  const unsubscribeFromCalls = audioInterruptions.subscribeToCalls(handleCallChange);
   let state: 'paused' | 'running' | 'closed' = 'paused';
-  let cueAbortController: AbortController | undefined;
+  let cueAbortController: AbortController | null = null;
   let lastCue = Promise.resolve();
+  let unsubscribeFromCalls: Unsubscribe | null = null;
+
+  /** The device polls for calls, so the subscription is held only while there is a sound to stop. */
+  function updateCallSubscription(): void {
+    const hasSound = cueAbortController !== null || getSettings().backgroundSound !== null;
+    if (state === 'running' && hasSound) {
+      unsubscribeFromCalls ??= audioInterruptions.subscribeToCalls(handleCallChange);
+    } else {
+      unsubscribeFromCalls?.();
+      unsubscribeFromCalls = null;
+    }
+  }
+
+  function handleCallChange(isCallActive: boolean): void {
+    if (isCallActive) stopCue();
+    updateBackgroundLoop();
+  }
+
+  function updateBackgroundLoop(): void {
+    const { backgroundSound } = getSettings();
+    if (state !== 'running' || !backgroundSound) backgroundLoop.stopSound(PAUSE_FADE_OUT_MS);
+    else if (audioInterruptions.isCallActive()) backgroundLoop.stopSound(0);
+    else backgroundLoop.startSound(backgroundSound);
+    updateCallSubscription();
+  }
 
   function stopCue(): void {
     cueAbortController?.abort();
@@ -49,49 +74,44 @@ export function openWalkAudio(
   function playCue(cue: Cue, onFailure?: (failure: CueFailure) => void): Promise<void> {
     stopCue();
     if (state !== 'running' || audioInterruptions.isCallActive()) return lastCue;
-    cueAbortController = new AbortController();
-    const { signal } = cueAbortController;
-    const settings = getSettings();
-    const context = { clock, speechSynthesizer, session, cue, volume: settings.voiceVol, signal };
-    lastCue = lastCue.then(() =>
-      runCueSequence({ ...context, settings, backgroundLoop, onFailure }),
-    );
+    const abortController = new AbortController();
+    cueAbortController = abortController;
+    updateCallSubscription();
+
+    lastCue = lastCue.then(async () => {
+      await runCueSequence({
+        clock,
+        speechSynthesizer,
+        session,
+        backgroundLoop,
+        cue,
+        settings: getSettings(),
+        signal: abortController.signal,
+        onFailure,
+      });
+      if (cueAbortController === abortController) cueAbortController = null;
+      updateCallSubscription();
+    });
     return lastCue;
-  }
-
-  function handleCallChange(isCallActive: boolean): void {
-    if (isCallActive) {
-      stopCue();
-      backgroundLoop.stopSound(0);
-    } else {
-      updateBackgroundLoop();
-    }
-  }
-
-  function updateBackgroundLoop(): void {
-    const { backgroundSound } = getSettings();
-    if (state === 'running' && backgroundSound) backgroundLoop.startSound(backgroundSound);
-    else backgroundLoop.stopSound(PAUSE_FADE_OUT_MS);
   }
 
   function setPaused(isPaused: boolean): void {
     if (state === 'closed') return;
     state = isPaused ? 'paused' : 'running';
     if (isPaused) stopCue();
-    handleCallChange(audioInterruptions.isCallActive());
+    updateBackgroundLoop();
   }
 
   function handleTick(): void {
     if (state === 'closed') return;
-    // The call state is polled too, since a suspended process can miss the event.
-    handleCallChange(audioInterruptions.isCallActive());
+    updateBackgroundLoop();
     session.recoverPlayback();
   }
 
   function stopAllSound(fadeOutMs: number): void {
-    if (state !== 'closed') unsubscribeFromCalls();
     state = 'closed';
     stopCue();
+    updateCallSubscription();
     backgroundLoop.stopSound(fadeOutMs);
   }
 
