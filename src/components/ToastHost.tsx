@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,7 @@ import type { ToastId } from '../toasts/toasts';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsForeground } from './useIsForeground';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -32,11 +33,11 @@ function Toast({ id }: { id: ToastId }) {
   const message = t(`toasts.${id}`);
   const isSuccess = SUCCESS_TOASTS.includes(id);
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => toasts.dismissToast(id), durationsMs.toast);
     return () => clearTimeout(timeout);
-  }, [id, message, toasts]);
+  }, [id, toasts]);
 
   return (
     <View style={[layoutStyles.overlay, styles.host, { paddingTop: insets.top + space.xs }]}>

@@ -1,0 +1,1 @@
+export { WalkFlow as default } from '../src/screens/walk/WalkFlow';
