@@ -21,19 +21,20 @@ export function createVolumeRamp(
     cancelSteps?.();
     const startLevel = level;
     const startMs = clock.getMonotonicMs();
+    const rampMs = targetLevel === level ? 0 : durationMs;
 
     function applyStep(): void {
       const elapsedMs = clock.getMonotonicMs() - startMs;
-      if (elapsedMs >= durationMs) {
+      if (elapsedMs >= rampMs) {
         cancelSteps?.();
         level = targetLevel;
       } else {
-        level = startLevel + ((targetLevel - startLevel) * elapsedMs) / durationMs;
+        level = startLevel + ((targetLevel - startLevel) * elapsedMs) / rampMs;
       }
       onChange();
     }
 
-    if (durationMs === 0) applyStep();
+    if (rampMs === 0) applyStep();
     else cancelSteps = clock.startInterval(STEP_MS, applyStep);
   }
 
