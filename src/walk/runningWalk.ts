@@ -15,24 +15,25 @@ import { WalkSensors } from './walkSensors';
 import type { PauseReason, RestState, WalkState } from './walkState';
 import { WalkTimeline } from './walkTimeline';
 
-/** Half a tick under 5 s, so that timer jitter cannot move a checkpoint to the sixth tick. */
-const CHECKPOINT_THRESHOLD_MS = 5 * SECOND_MS - TICK_MS / 2;
+const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
+/** Keeps timer jitter from moving a checkpoint to the sixth tick. */
+const TICK_TOLERANCE_MS = TICK_MS / 2;
 
 export interface RunningWalkDependencies {
   services: Services;
   getSettings(): Settings;
   onCheckpoint(): void;
   onStateChange(state: WalkState): void;
-  /** Called once, when the record is final. The receiver must call `release`. */
+  /** Called once, when the record is final. The receiver must close `feedback`. */
   onFinish(): void;
 }
 
 /** Drives one walk from the clock and the walker's actions, from Start or recovery to its end. */
 export class RunningWalk {
+  readonly feedback: WalkFeedback;
   private readonly timeline: WalkTimeline;
   private readonly sensors: WalkSensors;
   private readonly schedule: CueSchedule;
-  private readonly feedback: WalkFeedback;
   private readonly originMonotonicMs: number;
   private readonly unsubscribeFromHeadphones: Unsubscribe;
   private cancelTicks: CancelTimer | null = null;
@@ -49,7 +50,10 @@ export class RunningWalk {
     const { services, getSettings } = dependencies;
     this.originMonotonicMs = services.clock.getMonotonicMs() - record.walk.elapsedMs;
     this.timeline = new WalkTimeline(record);
-    this.sensors = new WalkSensors(record, services, this);
+    this.sensors = new WalkSensors(record, services, {
+      getElapsedMs: () => this.getElapsedMs(),
+      onReading: (recordReading) => this.handleReading(recordReading),
+    });
     this.schedule = new CueSchedule(record, this.sensors.heartRateMonitor);
     this.feedback = new WalkFeedback(services, getSettings, (command) =>
       command === 'pause' ? this.pause('user') : this.resume(),
@@ -60,18 +64,6 @@ export class RunningWalk {
     );
     if (this.timeline.isWalking()) this.setWalking(true);
     this.completeAction();
-  }
-
-  getElapsedMs(): number {
-    return this.dependencies.services.clock.getMonotonicMs() - this.originMonotonicMs;
-  }
-
-  synchronize(): boolean {
-    if (this.timeline.isFinished()) return false;
-    this.timeline.advanceTo(this.getElapsedMs());
-    this.record.walk.checkpointedAt = this.dependencies.services.clock.getEpochMs();
-    if (this.timeline.isFinished()) void this.finish();
-    return !this.timeline.isFinished();
   }
 
   /** Brings the walk, its cues and its published state up to the present. */
@@ -115,8 +107,17 @@ export class RunningWalk {
     this.completeAction();
   }
 
-  release(): void {
-    this.feedback.release();
+  private getElapsedMs(): number {
+    return this.dependencies.services.clock.getMonotonicMs() - this.originMonotonicMs;
+  }
+
+  /** Advances the timeline to the present. Returns false once the walk has finished. */
+  private synchronize(): boolean {
+    if (this.timeline.isFinished()) return false;
+    this.timeline.advanceTo(this.getElapsedMs());
+    this.record.walk.checkpointedAt = this.dependencies.services.clock.getEpochMs();
+    if (this.timeline.isFinished()) void this.finish();
+    return !this.timeline.isFinished();
   }
 
   private setWalking(isWalking: boolean): void {
@@ -139,8 +140,14 @@ export class RunningWalk {
     if (!this.synchronize()) return;
     this.feedback.audio.handleTick();
     this.updateOutputs();
-    const sinceCheckpointMs = this.record.walk.elapsedMs - this.lastCheckpointMs;
-    if (sinceCheckpointMs >= CHECKPOINT_THRESHOLD_MS) void this.saveCheckpoint();
+    this.saveCheckpointAfter(CHECKPOINT_INTERVAL_MS - TICK_TOLERANCE_MS);
+  }
+
+  /** Readings can arrive during a gap in ticks, and must be checkpointed then too. */
+  private handleReading(recordReading: () => void): void {
+    if (!this.synchronize()) return;
+    recordReading();
+    this.saveCheckpointAfter(CHECKPOINT_INTERVAL_MS);
   }
 
   private updateOutputs(): void {
@@ -184,6 +191,11 @@ export class RunningWalk {
     this.dependencies.onStateChange(state);
   }
 
+  private saveCheckpointAfter(intervalMs: number): void {
+    if (this.record.walk.elapsedMs - this.lastCheckpointMs >= intervalMs)
+      void this.saveCheckpoint();
+  }
+
   private async saveCheckpoint(): Promise<void> {
     this.lastCheckpointMs = this.record.walk.elapsedMs;
     await this.sensors.stepTotal.updateTotal();
@@ -194,7 +206,7 @@ export class RunningWalk {
     this.cancelTicks?.();
     this.unsubscribeFromHeadphones();
     this.sensors.unsubscribe();
-    this.setWalking(false);
+    this.feedback.stopCue();
     this.feedback.closeWatchSession();
     await this.sensors.stepTotal.updateTotal();
     this.dependencies.onFinish();

@@ -71,12 +71,12 @@ export function createWalkController(dependencies: WalkControllerDependencies): 
     const saving = walkArchive.saveEndedWalk(draft, () => shareFinishedWalk(draft.record));
     publishState({ ...state, status: 'finished', pauseReason: null, rest: null });
     await saving;
-    finishedWalk.release();
+    await finishedWalk.feedback.close();
   }
 
   function runWalk(draft: WalkDraft): void {
     // The previous walk may still hold the audio session while it posts its statistics.
-    currentWalk?.release();
+    currentWalk?.feedback.release();
     const runningWalk: RunningWalk = new RunningWalk(draft.record, {
       services,
       getSettings: settings.getSettings,

@@ -68,11 +68,17 @@ export class WalkFeedback {
     this.watchSession = null;
   }
 
+  /** Fades the sound out, then releases. */
+  async close(): Promise<void> {
+    await this.audio.close();
+    this.release();
+  }
+
   /** Idempotent. After it, a locked phone may suspend the process at any moment. */
   release(): void {
     if (this.isReleased) return;
     this.isReleased = true;
-    void this.audio.close();
+    this.audio.closeImmediately();
     this.services.notifier.hideNotice();
     this.services.backgroundRuntime.stop();
   }

@@ -9,10 +9,10 @@ import { StepTotal } from './stepTotal';
 
 type SensorServices = Pick<Services, 'clock' | 'heartFeed' | 'locationFeed' | 'stepCounter'>;
 
-export interface WalkTimeSource {
+export interface SensorHost {
   getElapsedMs(): number;
-  /** Brings the walk up to the present. Returns false once it has finished. */
-  synchronize(): boolean;
+  /** Calls `recordReading` once the walk is advanced to the present, unless it has finished. */
+  onReading(recordReading: () => void): void;
 }
 
 /** Records the route, steps and heart rate of one walk into `record`. It starts paused. */
@@ -26,7 +26,7 @@ export class WalkSensors {
   constructor(
     private readonly record: WalkRecord,
     private readonly services: SensorServices,
-    private readonly timeSource: WalkTimeSource,
+    private readonly host: SensorHost,
   ) {
     this.heartRateMonitor = new HeartRateMonitor(record);
     this.stepTotal = new StepTotal(record.walk, services.stepCounter);
@@ -41,12 +41,10 @@ export class WalkSensors {
       convertToElapsedMs: (epochMs: number) => this.convertToElapsedMs(epochMs),
     };
     this.subscriptions = [
-      this.services.locationFeed.subscribe((fix) => {
-        if (this.timeSource.synchronize()) this.addFix(fix);
-      }),
-      this.services.heartFeed.subscribe(heartFeedOptions, (sample) => {
-        if (this.timeSource.synchronize()) this.heartRateMonitor.addSample(sample);
-      }),
+      this.services.locationFeed.subscribe((fix) => this.host.onReading(() => this.addFix(fix))),
+      this.services.heartFeed.subscribe(heartFeedOptions, (sample) =>
+        this.host.onReading(() => this.heartRateMonitor.addSample(sample)),
+      ),
     ];
   }
 
@@ -77,6 +75,6 @@ export class WalkSensors {
 
   private convertToElapsedMs(epochMs: number): number {
     const ageMs = this.services.clock.getEpochMs() - epochMs;
-    return Math.round(this.timeSource.getElapsedMs() - ageMs);
+    return Math.round(this.host.getElapsedMs() - ageMs);
   }
 }
