@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { runScenario } from './runScenario';
+import { parseScenario, ScenarioError } from './scenario';
+
+const INVALID_SCENARIO_EXIT_CODE = 2;
+
+async function readScenarioFile(path: string | undefined): Promise<unknown> {
+  if (!path) throw new ScenarioError('usage: npm run --silent simulate -- SCENARIO_JSON_PATH');
+  try {
+    // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
+    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', path));
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch (error) {
+    throw new ScenarioError(`${path}: ${(error as Error).message}`);
+  }
+}
+
+async function main(): Promise<void> {
+  try {
+    const scenario = parseScenario(await readScenarioFile(process.argv[2]));
+    console.log(JSON.stringify(await runScenario(scenario)));
+  } catch (error) {
+    if (!(error instanceof ScenarioError)) throw error;
+    console.error(`Invalid scenario. ${error.message}`);
+    process.exitCode = INVALID_SCENARIO_EXIT_CODE;
+  }
+}
+
+void main();
