@@ -1,0 +1,62 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { parseScenario } from '../../../dev/simulation/scenario';
+import { simulateWalk } from '../../support/walkHarness';
+
+function runCommand(fileContent) {
+  const directory = mkdtempSync(join(tmpdir(), 'osol-'));
+  const path = join(directory, 'scenario.json');
+  writeFileSync(path, fileContent);
+  const result = spawnSync('npm', ['run', '--silent', 'simulate', '--', path], {
+    encoding: 'utf8',
+  });
+  rmSync(directory, { recursive: true });
+  return result;
+}
+
+test('prints one JSON object, also for a file with a byte order mark', () => {
+  const { stdout } = runCommand('\uFEFF{"plannedMinutes": 10}');
+
+  expect(JSON.parse(stdout).walk).toMatchObject({
+    status: 'finished',
+    spacing: 'normal',
+    randomSeed: 1,
+  });
+});
+
+test('exits with code 2 and names the invalid field', () => {
+  expect(runCommand('{"plannedMinutes": 12}')).toMatchObject({
+    status: 2,
+    stdout: '',
+    stderr: expect.stringContaining('plannedMinutes'),
+  });
+});
+
+test.each([
+  ['plannedMinutes', { plannedMinutes: undefined }],
+  ['spacing', { spacing: 'often' }],
+  ['settings.hrUpper', { settings: { hrUpper: 200 } }],
+  ['settings.hrupper', { settings: { hrupper: 130 } }],
+  ['routePoints.0.lat', { routePoints: [{ tMs: 0, lat: '37', lon: 127 }] }],
+  ['actions.0.type', { actions: [{ atMs: 0, type: 'jump' }] }],
+  ['actions.0.minutes', { actions: [{ atMs: 0, type: 'rest', minutes: 4 }] }],
+  ['actions.0.durationMs', { actions: [{ atMs: 0, type: 'kill' }] }],
+])('an invalid %s is named', (field, fields) => {
+  expect(() => parseScenario({ plannedMinutes: 10, ...fields })).toThrow(`${field}:`);
+});
+
+test('an open walk that nothing ends is an invalid scenario', async () => {
+  await expect(simulateWalk({ plannedMinutes: null })).rejects.toThrow('no "end" action');
+});
+
+test('an action that does not apply is ignored', async () => {
+  const actions = [
+    { atMs: 1000, type: 'resume' },
+    { atMs: 2000, type: 'rest', minutes: 1 },
+  ];
+
+  expect((await simulateWalk({ plannedMinutes: 10, actions })).walk.elapsedMs).toBe(600_000);
+});
