@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BACKGROUND_SOUNDS, VOICE_CHOICES } from '../../src/model/sound';
 import { REST_LENGTHS, SPACINGS, WALK_LENGTHS } from '../../src/model/walk';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MINUTE, SECOND, sumSpanDurations } from '../support/walkHarness';
 import { faultPlanArbitrary } from './faultPlan';

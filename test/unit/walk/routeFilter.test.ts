@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RouteFilter } from '../../../src/walk/routeFilter';
 import { createFix, createStraightRoute, WALKING_SPEED_M_PER_S } from '../../support/routes';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CUES, getCue } from '../../../src/content/cues';
 import { FOCUS_PHASES, SPACINGS, WALK_LENGTHS } from '../../../src/model/walk';
