@@ -7,6 +7,8 @@ const PRINTABLE_ASCII = String.fromCodePoint(
 );
 /** Separators and signs that components place between strings. */
 const PUNCTUATION = '·–—…’';
+/** Phones print these in Korean times, while some versions of Node's ICU print AM and PM. */
+const KOREAN_DAY_PERIODS = '오전오후';
 /** Control, format and non-ASCII space characters have no outline, so any font can supply them. */
 const INVISIBLE_CHARACTER = /[\p{C}\p{Z}]/u;
 
@@ -33,6 +35,7 @@ export function getRequiredCharacters(language: Language): string[] {
   const text = [
     PRINTABLE_ASCII,
     PUNCTUATION,
+    language === 'ko' ? KOREAN_DAY_PERIODS : '',
     ...collectStrings(resources[language]),
     ...CUE_DEFINITIONS.map((cue) => (language === 'ko' ? cue.textKo : cue.textEn)),
     ...getIntlSamples(language),

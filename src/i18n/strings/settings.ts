@@ -1,5 +1,119 @@
-const en = {};
+const en = {
+  title: 'Settings',
+  sections: {
+    guidance: 'Guidance',
+    health: 'Health',
+    permissions: 'Permissions',
+    privacy: 'Privacy',
+    about: 'About',
+  },
+  voiceVolume: 'Voice volume',
+  musicLevel: {
+    label: 'Music level during guidance',
+    caption:
+      "Osol's background sound drops to this level. Music from other apps dips as far as your phone decides, and not at all with the slider at full.",
+  },
+  haptics: 'Haptics',
+  healthStores: { ios: 'Apple Health', android: 'Health Connect' },
+  healthWrite: {
+    label: 'Save to {{healthStore}}',
+    caption: 'Workout, route and mindful minutes',
+    needsPermission: 'Nothing is saved until you allow it below',
+    unavailable: "{{healthStore}} isn't available on this phone",
+  },
+  heartRateLimit: {
+    label: 'Heart-rate limit',
+    value: '{{bpm}} bpm',
+    subtitle: 'If your watch stays above this for 20 seconds, Osol asks you to slow down.',
+    note: "This isn't medical advice. If you have a heart condition, ask your doctor which limit suits you.",
+    done: 'Done',
+  },
+  permissions: {
+    names: { location: 'Location', motion: 'Motion', notifications: 'Notifications' },
+    purposes: {
+      health: 'Saves your walks there',
+      location: 'Draws your route',
+      motion: 'Counts your steps',
+      notifications: 'Shows that a walk is still running',
+    },
+    statuses: {
+      granted: 'Allowed',
+      requestable: 'Allow',
+      blocked: 'Off',
+      unavailable: 'Not available',
+    },
+    blockedCaption: "Tap to allow it in your phone's settings",
+  },
+  statistics: {
+    label: 'Anonymous statistics',
+    caption: 'Length, time range and rest count only',
+  },
+  deleteAll: {
+    label: 'Delete all data',
+    title: 'Delete all data?',
+    message:
+      "This removes every walk and your paired sensor, and resets your settings, except statistics and health saving. It can't be undone. Entries in {{healthStore}} remain.",
+    confirm: 'Delete everything',
+  },
+};
 
-const ko: typeof en = {};
+const ko: typeof en = {
+  title: '설정',
+  sections: {
+    guidance: '안내',
+    health: '건강',
+    permissions: '권한',
+    privacy: '개인정보',
+    about: '앱 정보',
+  },
+  voiceVolume: '목소리 크기',
+  musicLevel: {
+    label: '안내 중 음악 크기',
+    caption:
+      '오솔의 배경 소리는 이 크기로 줄어요. 다른 앱의 음악은 휴대폰이 정한 만큼 줄고, 끝까지 올리면 줄지 않아요.',
+  },
+  haptics: '진동',
+  healthStores: { ios: 'Apple 건강', android: '헬스 커넥트' },
+  healthWrite: {
+    label: '{{healthStore}}에 저장',
+    caption: '걷기 운동, 경로, 마음 챙기기 시간',
+    needsPermission: '아래에서 권한을 허용해야 저장돼요',
+    unavailable: '이 휴대폰에서는 {{healthStore}}에 저장할 수 없어요',
+  },
+  heartRateLimit: {
+    label: '심박수 상한',
+    value: '{{bpm}} bpm',
+    subtitle: '심박수가 20초 동안 이보다 높으면 천천히 걷도록 알려 드려요.',
+    note: '의학적 조언이 아니에요. 심장 질환이 있다면 알맞은 상한을 의사와 상의해 주세요.',
+    done: '완료',
+  },
+  permissions: {
+    names: { location: '위치', motion: '동작', notifications: '알림' },
+    purposes: {
+      health: '걷기 기록을 저장해요',
+      location: '걸은 길을 그려요',
+      motion: '걸음 수를 세어요',
+      notifications: '걷기가 진행 중임을 알려요',
+    },
+    statuses: {
+      granted: '허용됨',
+      requestable: '허용하기',
+      blocked: '꺼짐',
+      unavailable: '사용할 수 없음',
+    },
+    blockedCaption: '눌러서 휴대폰 설정에서 허용해 주세요',
+  },
+  statistics: {
+    label: '익명 통계',
+    caption: '고른 길이, 걸은 시간 구간, 휴식 횟수만 보내요',
+  },
+  deleteAll: {
+    label: '모든 데이터 삭제',
+    title: '모든 데이터를 삭제할까요?',
+    message:
+      '모든 걷기 기록과 연결한 센서를 지우고, 통계와 건강 저장을 뺀 설정을 처음으로 돌려요. 되돌릴 수 없어요. {{healthStore}}에 저장된 기록은 그대로 남아요.',
+    confirm: '모두 삭제',
+  },
+};
 
 export const settings = { en, ko };

@@ -1,0 +1,1 @@
+export { SafetyPage as default } from '../../src/screens/onboarding/SafetyPage';

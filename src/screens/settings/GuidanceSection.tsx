@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApplication, useSettings } from '../../application/applicationContext';
+import { SwitchRow } from '../../components/Rows';
+import { SectionHeading } from '../../components/SectionHeading';
+import type { Settings } from '../../settings/settingsSchema';
+import { BackgroundSoundRow } from '../sound/BackgroundSoundRow';
+import { SampleFailureNote } from '../sound/SoundNote';
+import { useSoundSample } from '../sound/useSoundSample';
+import { VoiceRow } from '../sound/VoiceRow';
+import { VolumeRow } from './VolumeRow';
+
+export function GuidanceSection() {
+  const { t } = useTranslation('settings');
+  const { settings } = useApplication();
+  const { voiceVol, duckVol, haptics } = useSettings((values) => values);
+  const { playSample, failure } = useSoundSample();
+
+  function changeMix(changes: Partial<Pick<Settings, 'voiceVol' | 'duckVol'>>): void {
+    settings.updateSettings(changes);
+    playSample('currentMix');
+  }
+
+  return (
+    <>
+      <SectionHeading>{t('sections.guidance')}</SectionHeading>
+      <VolumeRow
+        label={t('voiceVolume')}
+        volume={voiceVol}
+        onChange={(volume) => changeMix({ voiceVol: volume })}
+      />
+      <VolumeRow
+        label={t('musicLevel.label')}
+        caption={t('musicLevel.caption')}
+        volume={duckVol}
+        onChange={(volume) => changeMix({ duckVol: volume })}
+      />
+      <SampleFailureNote failure={failure} />
+      <VoiceRow />
+      <BackgroundSoundRow />
+      <SwitchRow
+        label={t('haptics')}
+        isOn={haptics}
+        onChange={(isOn) => settings.updateSettings({ haptics: isOn })}
+      />
+    </>
+  );
+}

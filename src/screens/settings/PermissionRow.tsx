@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../application/applicationContext';
+import { NavigationRow, Row } from '../../components/Rows';
+import { getHealthStoreName } from './getHealthStoreName';
+import type { PermissionState } from './usePermission';
+
+/** Shows the system prompt while it can, and otherwise opens the system settings. */
+export function PermissionRow({ kind, status, requestPermission }: PermissionState) {
+  const { t } = useTranslation('settings', { keyPrefix: 'permissions' });
+  const { permissions } = useServices();
+  const texts = {
+    label: kind === 'health' ? getHealthStoreName() : t(`names.${kind}`),
+    caption: status === 'blocked' ? t('blockedCaption') : t(`purposes.${kind}`),
+    value: status === null ? undefined : t(`statuses.${status}`),
+  };
+
+  function changePermission(): void {
+    if (status === 'requestable') requestPermission();
+    else if (status !== null) void permissions.openSystemSettings(kind);
+  }
+
+  if (status === 'unavailable') return <Row {...texts} disabled />;
+  return <NavigationRow {...texts} onPress={changePermission} />;
+}
