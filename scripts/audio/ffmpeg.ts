@@ -50,10 +50,21 @@ export function filterAudio(audio: Audio, filterGraph: string): Audio {
 }
 
 /** Writes AAC-LC without a version tag or timestamp, so equal input gives an equal file. */
-export function encodeAac(audio: Audio, bitRate: number, path: string): void {
+export function encodeAac(
+  audio: Audio,
+  bitRate: number,
+  path: string,
+  extraArguments: string[] = [],
+): void {
   const codecArguments = ['-c:a', 'aac', '-b:a', String(bitRate), '-flags:a', '+bitexact'];
   const containerArguments = ['-fflags', '+bitexact', '-movflags', '+faststart'];
-  runFfmpegOnAudio(audio, [...codecArguments, ...containerArguments, '-y', path]);
+  runFfmpegOnAudio(audio, [
+    ...codecArguments,
+    ...containerArguments,
+    ...extraArguments,
+    '-y',
+    path,
+  ]);
 }
 
 /** Measures integrated loudness and true peak by EBU R 128. */

@@ -8,6 +8,7 @@ import {
   normalizeLoudness,
   type Audio,
 } from '../audio/ffmpeg';
+import { encodeLoop } from './encodeLoop';
 import {
   AAC_FRAME_SAMPLE_COUNT,
   LOOP_BIT_RATE,
@@ -23,6 +24,8 @@ import { renderWind } from './wind';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/sounds');
 const RANDOM_SEED = 1_234_567;
+/** The quantization noise of the encoder adds about this much loudness. */
+const ENCODER_GAIN_LU = 0.8;
 /** 10.24 s. Each repeat wakes the player, and silence costs few bytes. */
 const SILENCE_SAMPLE_COUNT = 320 * AAC_FRAME_SAMPLE_COUNT;
 
@@ -48,7 +51,7 @@ function measureLoop(loopPath: string): LoopMeasurements {
 function generateLoop(sound: BackgroundSound): void {
   const loopPath = path.join(OUTPUT_DIRECTORY, `${sound}.m4a`);
   const audio = interleaveChannels(RENDERERS[sound](createRandom(RANDOM_SEED)));
-  encodeAac(normalizeLoudness(audio, TARGET_LOUDNESS_LUFS), LOOP_BIT_RATE, loopPath);
+  encodeLoop(normalizeLoudness(audio, TARGET_LOUDNESS_LUFS - ENCODER_GAIN_LU), loopPath);
 
   const measurements = measureLoop(loopPath);
   console.log(sound, { byteCount: statSync(loopPath).size, ...measurements });

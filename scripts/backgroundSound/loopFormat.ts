@@ -2,7 +2,7 @@ import type { AudioFormat } from '../audio/ffmpeg';
 
 export const SAMPLE_RATE = 32_000;
 export const LOOP_FORMAT: AudioFormat = { sampleRate: SAMPLE_RATE, channelCount: 2 };
-export const LOOP_BIT_RATE = 56_000;
+export const LOOP_BIT_RATE = 64_000;
 /** 10 LU under the voice clips. */
 export const TARGET_LOUDNESS_LUFS = -28;
 

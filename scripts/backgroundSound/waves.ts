@@ -39,7 +39,7 @@ const WAVE_DELAY_SECONDS = 0.3;
 function createWaveHeights(random: Random): Signal {
   const heights = createSignal(() => 0);
   for (let waveIndex = 0; waveIndex < WAVE_COUNT; waveIndex++) {
-    // The offset keeps the seam in a trough, where a player's own gap is least audible.
+    // No wave starts before 0 s, so the seam is in a trough, where a player's gap is least audible.
     const startSeconds = ((waveIndex + random(0, 0.3)) * LOOP_SECONDS) / WAVE_COUNT;
     const riseSeconds = random(2.2, 3.6);
     const fallSeconds = random(5, 7.5);
