@@ -91,8 +91,8 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'Watch how your body finds its own balance.',
       },
       'body-guide-22': {
-        ko: '오늘 몸은 가벼운가요, 묵직한가요?',
-        en: 'Does your body feel light today, or heavy?',
+        ko: '오늘은 몸의 무게가 어떻게 느껴지나요?',
+        en: 'How does the weight of your body feel today?',
       },
     },
   },
@@ -106,8 +106,8 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'If you have been in your thoughts, come back to your walking body.',
       },
       'body-return-02': {
-        ko: '마음이 떠도는 건 자연스러워요, 다시 몸을 느껴 보세요.',
-        en: 'It’s natural for the mind to roam; just feel your body again.',
+        ko: '마음은 떠돌기 마련이니, 편안히 다시 몸을 느껴 보세요.',
+        en: 'It’s natural for the mind to roam, so just feel your body again.',
       },
       'body-return-03': {
         ko: '생각이 몸 어딘가에 긴장을 남겼는지 살펴보세요.',

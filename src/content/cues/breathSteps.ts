@@ -39,8 +39,8 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
         en: 'Feel the brief stillness after you have breathed out.',
       },
       'breath-steps-guide-09': {
-        ko: '지금 숨은 깊은가요, 얕은가요?',
-        en: 'Is your breath deep just now, or shallow?',
+        ko: '지금 숨은 얼마나 깊이 들어오고 있나요?',
+        en: 'How deep does your breath go just now?',
       },
       'breath-steps-guide-10': {
         ko: '들어오는 숨과 나가는 숨의 온도를 견주어 보세요.',
@@ -122,8 +122,8 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
         en: 'If your mind has run ahead, invite it to walk beside your breath.',
       },
       'breath-steps-return-06': {
-        ko: '딴생각을 알아차린 것으로 충분해요, 다시 숨을 느껴 보세요.',
-        en: 'Noticing that you drifted is enough; now feel the breath again.',
+        ko: '딴생각이 들어도 괜찮으니, 그저 다시 숨을 느껴 보세요.',
+        en: 'It’s all right to be distracted, so simply feel the breath again.',
       },
       'breath-steps-return-07': {
         ko: '깊은 숨 한 번으로 흩어진 마음을 모아 보세요.',

@@ -8,7 +8,7 @@ export const CLOSING_POOLS: readonly CuePool[] = [
     step: 0,
     sentences: {
       'closing-slow-01': {
-        ko: '이제 마무리할 시간이에요, 걸음을 천천히 늦춰 보세요.',
+        ko: '이제 마무리할 시간이니, 걸음을 천천히 늦춰 보세요.',
         en: 'It’s time to finish, so let your steps gradually slow.',
       },
       'closing-slow-02': {
@@ -72,16 +72,16 @@ export const CLOSING_POOLS: readonly CuePool[] = [
         en: 'End your walk by thanking yourself for making the time.',
       },
       'closing-return-03': {
-        ko: '오늘 걷기는 여기까지예요, 남은 하루도 편안하세요.',
-        en: 'That’s all for this walk; may the rest of your day be gentle.',
+        ko: '걷기는 여기서 마치고, 남은 하루도 편안히 보내세요.',
+        en: 'The walk ends here, and may the rest of your day be gentle.',
       },
       'closing-return-04': {
         ko: '일상이 바빠질 때면, 오늘의 발걸음을 떠올려 보세요.',
         en: 'When life gets busy again, remember today’s steps.',
       },
       'closing-return-05': {
-        ko: '함께 걸어 주셔서 고마워요, 다음 일도 천천히 시작하세요.',
-        en: 'Thank you for walking with me; take your time with what comes next.',
+        ko: '걸을 때의 여유 그대로, 다음 일도 천천히 시작해 보세요.',
+        en: 'Begin whatever comes next with the same unhurried ease.',
       },
     },
   },

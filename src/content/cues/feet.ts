@@ -39,8 +39,8 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'Notice how your shoe wraps the top of your foot.',
       },
       'feet-guide-09': {
-        ko: '지금 발은 따뜻한가요, 서늘한가요?',
-        en: 'Do your feet feel warm just now, or cool?',
+        ko: '지금 발에서 온기가 얼마나 느껴지나요?',
+        en: 'How much warmth can you feel in your feet just now?',
       },
       'feet-guide-10': {
         ko: '땅을 어루만지듯 발을 부드럽게 디뎌 보세요.',
@@ -106,8 +106,8 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'If your thoughts have wandered, come gently back to your soles.',
       },
       'feet-return-02': {
-        ko: '놓쳐도 괜찮아요, 다음 걸음에서 다시 발을 느끼면 돼요.',
-        en: 'It’s fine to lose track; just feel your foot on the next step.',
+        ko: '잠깐 놓쳤더라도, 다음 걸음에서 다시 발을 느끼면 돼요.',
+        en: 'If you lose track, just feel your foot again on the next step.',
       },
       'feet-return-03': {
         ko: '머릿속이 분주할 때는 발밑의 감각에 기대어 보세요.',

@@ -71,8 +71,8 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Is there a shape or pattern that repeats around you?',
       },
       'look-around-guide-17': {
-        ko: '이곳은 탁 트여 있나요, 아늑하게 둘러싸여 있나요?',
-        en: 'Does this place feel wide open, or sheltered?',
+        ko: '나를 둘러싼 공간은 얼마나 넓게 느껴지나요?',
+        en: 'How wide does the space around you feel?',
       },
       'look-around-guide-18': {
         ko: '주변을 둘러보며, 공기에 어떤 냄새가 있는지 맡아 보세요.',

@@ -8,28 +8,28 @@ export const PACE_POOLS: readonly CuePool[] = [
     step: null,
     sentences: {
       'slow-down-01': {
-        ko: '심장이 조금 빠르게 뛰고 있어요, 걸음을 늦춰 보세요.',
+        ko: '심장이 조금 빠르게 뛰고 있으니, 걸음을 늦춰 보세요.',
         en: 'Your heart is beating a little fast, so slow your steps.',
       },
       'slow-down-02': {
-        ko: '심박이 올라갔어요, 보폭을 줄이고 천천히 걸어 보세요.',
+        ko: '심박수가 올라갔으니, 보폭을 줄이고 천천히 걸어 보세요.',
         en: 'Your heart rate is up, so take shorter, slower steps.',
       },
       'slow-down-03': {
-        ko: '심박이 높아졌으니, 숨이 편해질 때까지 천천히 걸으세요.',
+        ko: '심박수가 높으니, 숨이 편해질 때까지 천천히 걸으세요.',
         en: 'Your heart rate has risen, so walk slowly until breathing is easy.',
       },
       'slow-down-04': {
-        ko: '심장이 바쁘게 뛰네요, 속도를 한결 낮춰 볼까요?',
-        en: 'Your heart is working hard, so let’s take the pace well down.',
+        ko: '바쁘게 뛰는 심장을 위해, 속도를 조금 낮춰 볼까요?',
+        en: 'Your heart is working hard, so let’s ease the pace.',
       },
       'slow-down-05': {
-        ko: '심박이 빨라요, 천천히 걷거나 안전한 곳에서 쉬어 가세요.',
+        ko: '심박이 빠르니, 천천히 걷거나 안전한 곳에서 쉬어 가세요.',
         en: 'Your heart rate is quick, so slow down or rest somewhere safe.',
       },
       'slow-down-06': {
-        ko: '심박이 조금 높아요, 길게 내쉬며 속도를 줄여 보세요.',
-        en: 'Your heart rate is a little high, so breathe out long and slow down.',
+        ko: '심박이 조금 빨라졌으니, 길게 내쉬며 속도를 줄여 보세요.',
+        en: 'Your heart has sped up a little, so take a long breath out and slow down.',
       },
     },
   },

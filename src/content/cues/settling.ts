@@ -16,8 +16,8 @@ export const SETTLING_POOLS: readonly CuePool[] = [
         en: 'Before you walk, be still for a while somewhere safe.',
       },
       'settling-stand-03': {
-        ko: '반가워요, 안전한 곳에 서서 어깨의 힘을 풀어 보세요.',
-        en: 'Welcome, stand somewhere safe and let your shoulders soften.',
+        ko: '안전한 곳에 서서, 어깨의 힘부터 풀어 보세요.',
+        en: 'Stand somewhere safe, and begin by softening your shoulders.',
       },
       'settling-stand-04': {
         ko: '안전한 곳에서 두 발을 어깨너비로 벌리고 서 보세요.',

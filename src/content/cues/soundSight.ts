@@ -118,8 +118,8 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'Let thoughts come and go, the way sounds do.',
       },
       'sound-sight-return-05': {
-        ko: '잠시 멍해져도 괜찮아요, 눈앞의 풍경을 다시 보세요.',
-        en: 'It’s fine to drift off; just see the view ahead again.',
+        ko: '잠시 멍해졌다면, 눈앞의 풍경을 새롭게 바라보세요.',
+        en: 'If you drifted off for a moment, see the view ahead afresh.',
       },
       'sound-sight-return-06': {
         ko: '머릿속 장면에서 나와, 눈앞에 보이는 색을 만나 보세요.',
