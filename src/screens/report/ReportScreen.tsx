@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useApplication } from '../../application/applicationContext';
+import { layoutStyles } from '../../components/layoutStyles';
+import { ListFrame, useListContentStyle } from '../../components/ListScreen';
+import { LoadingState, MessageState } from '../../components/MessageState';
+import type { WalkRecord } from '../../model/walk';
+import { WalkReport } from './WalkReport';
+
+type LoadState =
+  { status: 'loading' | 'failed' | 'notFound' } | { status: 'loaded'; record: WalkRecord };
+
+export function ReportScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // A link can change `id` on a mounted screen, and the mood and note belong to one walk.
+  return <ReportLoader key={id} walkId={id} />;
+}
+
+function ReportLoader({ walkId }: { walkId: string }) {
+  const { t } = useTranslation(['report', 'common']);
+  const { walkArchive } = useApplication();
+  const [state, setState] = useState<LoadState>({ status: 'loading' });
+  const isLoading = state.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) return;
+    walkArchive.loadRecord(walkId).then(
+      (record) =>
+        setState(
+          record && record.walk.endedAt !== null
+            ? { status: 'loaded', record }
+            : { status: 'notFound' },
+        ),
+      () => setState({ status: 'failed' }),
+    );
+  }, [isLoading, walkArchive, walkId]);
+
+  if (state.status === 'loaded') return <WalkReport record={state.record} />;
+  return (
+    <MessageFrame>
+      {isLoading && <LoadingState />}
+      {state.status === 'failed' && (
+        <MessageState
+          scene="settling"
+          title={t('loadFailure.title')}
+          message={t('loadFailure.message')}
+          action={{ label: t('common:retry'), onPress: () => setState({ status: 'loading' }) }}
+        />
+      )}
+      {state.status === 'notFound' && (
+        <MessageState
+          scene="closing"
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/history') }}
+        />
+      )}
+    </MessageFrame>
+  );
+}
+
+function MessageFrame({ children }: { children: ReactNode }) {
+  const contentStyle = useListContentStyle();
+  return (
+    <ListFrame>
+      <ScrollView contentContainerStyle={[layoutStyles.column, contentStyle]}>
+        {children}
+      </ScrollView>
+    </ListFrame>
+  );
+}
