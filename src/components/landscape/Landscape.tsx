@@ -81,6 +81,7 @@ export function LandscapeScreen({
       {dimming > 0 && <View style={[layoutStyles.overlay, styles.dimmer, { opacity: dimming }]} />}
       <View style={[layoutStyles.column, styles.sky, { paddingTop: insets.top }]}>{sky}</View>
       <View
+        testID="ridge-band"
         onLayout={(event) => setBand(event.nativeEvent.layout)}
         style={{
           flexGrow: BAND_FLEX_GROW,
