@@ -19,7 +19,7 @@ export type SampleFailure = CueFailure | 'callActive';
 export interface SampleState {
   playingId: SampleId | null;
   /** Outlasts its sample, until the next `playSample` or `stopSample`. */
-  failure: SampleFailure | null;
+  failure: { id: SampleId; reason: SampleFailure } | null;
 }
 
 export interface SamplePlayer {
@@ -78,7 +78,7 @@ export function createSamplePlayer(
       await waitForDelay(clock, BACKGROUND_SAMPLE_MS, signal);
     } else {
       if (settings.backgroundSound) await waitForDelay(clock, FADE_IN_MS, signal);
-      await audio.playCue(getSampleCue(), (failure) => store.setState({ failure }));
+      await audio.playCue(getSampleCue(), (reason) => store.setState({ failure: { id, reason } }));
     }
     await audio.close();
     if (signal.aborted) return;
@@ -88,7 +88,8 @@ export function createSamplePlayer(
 
   function playSample(id: SampleId): void {
     stopSample();
-    if (audioInterruptions.isCallActive()) store.setState({ failure: 'callActive' });
+    if (audioInterruptions.isCallActive())
+      store.setState({ failure: { id, reason: 'callActive' } });
     else void runSample(id);
   }
 

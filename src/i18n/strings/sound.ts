@@ -90,12 +90,12 @@ const ko: typeof en = {
     title: '배경 소리',
     description:
       '플레이리스트 대신 들어 보세요. 걷는 동안 인터넷 없이 흐르고, 안내가 나올 때는 작아져요.',
-    names: { off: '끔', wind: '바람', rain: '비', waves: '파도' },
+    names: { off: '없음', wind: '바람', rain: '비', waves: '파도' },
     captions: {
       off: '내 음악, 또는 고요함',
       wind: '부드러운 산들바람',
       rain: '잔잔한 빗소리',
-      waves: '느린 바닷가',
+      waves: '느긋한 물결 소리',
     },
   },
 };

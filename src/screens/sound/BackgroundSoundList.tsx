@@ -13,8 +13,7 @@ import { SelectableRow } from '../../components/Rows';
 import { BACKGROUND_SOUNDS, type BackgroundSound } from '../../model/sound';
 import type { SceneName } from '../../theme/scenes';
 import { space } from '../../theme/tokens';
-import { ListenButton, ListenButtonSpacer } from './ListenButton';
-import { SampleFailureNote } from './SoundNote';
+import { SampleRow } from './SampleRow';
 import { useSoundSample } from './useSoundSample';
 
 const TILES: Record<BackgroundSound | 'off', { icon: LucideIcon; scene: SceneName }> = {
@@ -30,35 +29,28 @@ export function BackgroundSoundList() {
   const chosenSound = useSettings((settings) => settings.backgroundSound);
   const sample = useSoundSample();
 
+  function getRowProps(sound: BackgroundSound | null) {
+    const key = sound ?? 'off';
+    return {
+      leading: <IconTile {...TILES[key]} />,
+      label: t(`background.names.${key}`),
+      caption: t(`background.captions.${key}`),
+      isSelected: sound === chosenSound,
+      onPress: () => updateSettings({ backgroundSound: sound }),
+    };
+  }
+
   return (
     <View>
       <AppText variant="caption" color="textSecondary" style={styles.description}>
         {t('background.description')}
       </AppText>
       <View role="radiogroup" aria-label={t('background.title')}>
-        {[null, ...BACKGROUND_SOUNDS].map((sound) => {
-          const key = sound ?? 'off';
-          const name = t(`background.names.${key}`);
-          return (
-            <SelectableRow
-              key={key}
-              leading={<IconTile {...TILES[key]} />}
-              label={name}
-              caption={sample.playingId === key ? t('playing') : t(`background.captions.${key}`)}
-              isSelected={sound === chosenSound}
-              onPress={() => updateSettings({ backgroundSound: sound })}
-              accessory={
-                sound ? (
-                  <ListenButton sample={sample} sampleId={sound} name={name} />
-                ) : (
-                  <ListenButtonSpacer />
-                )
-              }
-            />
-          );
-        })}
+        <SelectableRow {...getRowProps(null)} />
+        {BACKGROUND_SOUNDS.map((sound) => (
+          <SampleRow key={sound} sample={sample} sampleId={sound} {...getRowProps(sound)} />
+        ))}
       </View>
-      <SampleFailureNote failure={sample.failure} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ interface SoundNoteProps {
   children?: ReactNode;
 }
 
-/** An explanation below a list of sounds. */
+/** Says why a voice or sound is unavailable, and what to do next. */
 export function SoundNote({ title, message, children }: SoundNoteProps) {
   return (
     <View aria-live="polite" style={styles.note}>
@@ -26,9 +26,11 @@ export function SoundNote({ title, message, children }: SoundNoteProps) {
   );
 }
 
+/** For the volume sliders. A `SampleRow` shows the failure of its own sample. */
 export function SampleFailureNote({ failure }: Pick<SoundSample, 'failure'>) {
   const { t } = useTranslation('sound');
-  return failure && <SoundNote message={t(`sampleFailures.${failure}`)} />;
+  if (failure?.id !== 'currentMix') return null;
+  return <SoundNote message={t(`sampleFailures.${failure.reason}`)} />;
 }
 
 const styles = StyleSheet.create({

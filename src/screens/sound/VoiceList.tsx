@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { SelectableRow } from '../../components/Rows';
 import { VOICE_CHOICES, type VoiceChoice } from '../../model/sound';
 import { space } from '../../theme/tokens';
-import { ListenButton, ListenButtonSpacer } from './ListenButton';
-import { SampleFailureNote, SoundNote } from './SoundNote';
+import { SampleRow } from './SampleRow';
+import { SoundNote } from './SoundNote';
+import { UnavailableVoiceRow } from './UnavailableVoiceRow';
 import { usePhoneVoices } from './usePhoneVoices';
 import { useSoundSample } from './useSoundSample';
 
@@ -19,41 +20,45 @@ export function VoiceList() {
   const sample = useSoundSample();
   const availabilities = VOICE_CHOICES.map(getAvailability);
 
-  function getCaption(voice: VoiceChoice): string {
+  function renderRow(voice: VoiceChoice) {
+    const label = t(`voice.names.${voice}`);
     const availability = getAvailability(voice);
-    if (availability === 'notInstalled' && voice === chosenVoice) return t('voice.uninstalled');
-    if (availability !== 'available') return t(`voice.${availability}`);
-    return sample.playingId === voice ? t('playing') : t(`voice.captions.${voice}`);
+    const isSelected = voice === chosenVoice;
+
+    if (availability === 'available') {
+      return (
+        <SampleRow
+          key={voice}
+          sample={sample}
+          sampleId={voice}
+          label={label}
+          caption={t(`voice.captions.${voice}`)}
+          isSelected={isSelected}
+          onPress={() => updateSettings({ voice })}
+        />
+      );
+    }
+    if (isSelected) {
+      const captionKey = availability === 'notInstalled' ? 'uninstalled' : availability;
+      return (
+        <SelectableRow key={voice} isSelected label={label} caption={t(`voice.${captionKey}`)} />
+      );
+    }
+    return (
+      <UnavailableVoiceRow
+        key={voice}
+        label={label}
+        caption={t(`voice.${availability}`)}
+        isLoading={availability === 'checking'}
+      />
+    );
   }
 
   return (
     <View>
       <View role="radiogroup" aria-label={t('voice.title')}>
-        {VOICE_CHOICES.map((voice) => {
-          const name = t(`voice.names.${voice}`);
-          const availability = getAvailability(voice);
-          const isAvailable = availability === 'available';
-          return (
-            <SelectableRow
-              key={voice}
-              label={name}
-              caption={getCaption(voice)}
-              isSelected={voice === chosenVoice}
-              // The chosen row is never dimmed, so that its caption stays readable.
-              disabled={!isAvailable && voice !== chosenVoice}
-              onPress={() => updateSettings({ voice })}
-              accessory={
-                isAvailable ? (
-                  <ListenButton sample={sample} sampleId={voice} name={name} />
-                ) : (
-                  <ListenButtonSpacer isLoading={availability === 'checking'} />
-                )
-              }
-            />
-          );
-        })}
+        {VOICE_CHOICES.map(renderRow)}
       </View>
-      <SampleFailureNote failure={sample.failure} />
       {availabilities.includes('notInstalled') && (
         <SoundNote
           title={t('voice.install.title')}

@@ -66,7 +66,7 @@ describe('a sample', () => {
     speechSynthesizer.setSpeechBehavior('neverStart');
     playSample('phoneKorean');
     await clock.advanceBy(20_000);
-    expect(store.getState().failure).toBe('speechFailed');
+    expect(store.getState().failure).toEqual({ id: 'phoneKorean', reason: 'speechFailed' });
   });
 
   test('reports a failed clip', async () => {
@@ -74,13 +74,19 @@ describe('a sample', () => {
     audioOutput.setClipBehavior('fail');
     playSample('builtIn');
     await clock.advanceBy(1000);
-    expect(store.getState()).toEqual({ playingId: null, failure: 'clipFailed' });
+    expect(store.getState()).toEqual({
+      playingId: null,
+      failure: { id: 'builtIn', reason: 'clipFailed' },
+    });
   });
 
   test('is refused during a call', () => {
     const { playSample, store, audioInterruptions } = createPlayer();
     audioInterruptions.setCallActive(true);
     playSample('rain');
-    expect(store.getState()).toEqual({ playingId: null, failure: 'callActive' });
+    expect(store.getState()).toEqual({
+      playingId: null,
+      failure: { id: 'rain', reason: 'callActive' },
+    });
   });
 });
