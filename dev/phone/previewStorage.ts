@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import type { WalkRecord } from '../../src/model/walk';
 import type { Services } from '../../src/services';
+import type { Clock } from '../../src/services/clock';
 import type { Database } from '../../src/services/database';
 import { SETTINGS_KEY } from '../../src/settings/settingsController';
 import { parseSettingsRecord, serializeSettingsRecord } from '../../src/settings/settingsRecord';
@@ -14,18 +16,19 @@ import type { Setup } from '../urlParameters';
 
 const DATABASE_NAME = 'osol-preview.db';
 
-async function replaceHistory(history: NonNullable<Setup['history']>): Promise<void> {
+async function replaceHistory(records: readonly WalkRecord[]): Promise<void> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   const repository = await openWalkRepository(database);
   await repository.deleteAllWalks();
-  for (const record of createSampleHistory(history)) {
-    await repository.saveDraft(createWalkDraft(record));
-  }
+  for (const record of records) await repository.saveDraft(createWalkDraft(record));
   await database.closeAsync();
 }
 
-export async function applySetup({ history, onboarding, settings }: Setup): Promise<void> {
-  if (history) await replaceHistory(history);
+export async function applySetup(
+  { history, onboarding, settings }: Setup,
+  clock: Clock,
+): Promise<void> {
+  if (history) await replaceHistory(createSampleHistory(history, clock));
   if (!onboarding && !settings) return;
   const record = serializeSettingsRecord({
     ...parseSettingsRecord(await AsyncStorage.getItem(SETTINGS_KEY)),

@@ -17,8 +17,8 @@ declare global {
 }
 
 export async function startPhone(conditionStore: ConditionStore, setup: Setup): Promise<void> {
-  await applySetup(setup);
   const services = createPreviewServices(conditionStore);
+  await applySetup(setup, services.clock);
   window.phone = {
     services,
     setConditions: (conditions) => void conditionStore.setState(conditions),

@@ -1,4 +1,5 @@
 import { WALK_LENGTHS, type WalkRecord } from '../../src/model/walk';
+import type { Clock } from '../../src/services/clock';
 import type { Setup } from '../urlParameters';
 import { createSampleRecord, type SampleWalk } from './sampleWalk';
 
@@ -75,9 +76,14 @@ function createOlderWalk(index: number): SampleWalk {
   };
 }
 
-export function createSampleHistory(history: NonNullable<Setup['history']>): WalkRecord[] {
+export function createSampleHistory(
+  history: NonNullable<Setup['history']>,
+  clock: Clock,
+): WalkRecord[] {
   if (history === 'empty') return [];
   const olderWalkCount = history === 'long' ? LONG_HISTORY_EXTRA_WALK_COUNT : 0;
   const olderWalks = Array.from({ length: olderWalkCount }, (_, index) => createOlderWalk(index));
-  return [...SAMPLE_WALKS, ...olderWalks].map((sample, index) => createSampleRecord(sample, index));
+  return [...SAMPLE_WALKS, ...olderWalks].map((sample, index) =>
+    createSampleRecord(sample, index, clock),
+  );
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/model/time';
 import type { PlannedMinutes, RestMinutes, Walk, WalkRecord } from '../../src/model/walk';
+import type { Clock } from '../../src/services/clock';
 import { DEFAULT_SETTINGS } from '../../src/settings/settingsSchema';
 import { createWalkRecord } from '../../src/walk/newWalk';
 import { getCurrentPhase } from '../../src/walk/phasePlan';
@@ -7,7 +8,6 @@ import { RouteFilter } from '../../src/walk/routeFilter';
 import { createRouteThumbnail } from '../../src/walk/routeThumbnail';
 import { abandonWalk } from '../../src/walk/walkRecovery';
 import { WalkTimeline } from '../../src/walk/walkTimeline';
-import { createAcceleratedClock } from '../phone/acceleratedClock';
 import { createSyntheticRoute, getSyntheticBpm, STEPS_PER_SECOND } from './syntheticWalker';
 
 export interface SampleWalk extends Partial<Pick<Walk, 'mood' | 'note'>> {
@@ -32,13 +32,13 @@ const STANDING_BPM_DROP = 22;
 /** Leaves a gap between the start and end marks. */
 const LOOP_MARGIN_FACTOR = 1.04;
 
-function createEmptyRecord(sample: SampleWalk, seed: number): WalkRecord {
-  const start = new Date();
+function createEmptyRecord(sample: SampleWalk, seed: number, clock: Clock): WalkRecord {
+  const start = new Date(clock.getEpochMs());
   start.setDate(start.getDate() - sample.daysAgo);
   start.setHours(...sample.startTime, 0, 0);
   return createWalkRecord(
     {
-      clock: { ...createAcceleratedClock(), getEpochMs: () => start.getTime() },
+      clock: { ...clock, getEpochMs: () => start.getTime() },
       randomSource: { createUuid: () => sample.id, createSeed: () => seed },
     },
     { plannedMinutes: sample.plannedMinutes, spacing: 'normal', hrUpper: DEFAULT_SETTINGS.hrUpper },
@@ -46,9 +46,9 @@ function createEmptyRecord(sample: SampleWalk, seed: number): WalkRecord {
 }
 
 /** Runs `sample` through the app's own timeline and route filter, so the record obeys its rules. */
-export function createSampleRecord(sample: SampleWalk, seed: number): WalkRecord {
+export function createSampleRecord(sample: SampleWalk, seed: number, clock: Clock): WalkRecord {
   const { sensors, pauses = [], endAtS, killedAtS, bpm = DEFAULT_BPM } = sample;
-  const record = createEmptyRecord(sample, seed);
+  const record = createEmptyRecord(sample, seed, clock);
   const { walk } = record;
   const timeline = new WalkTimeline(record);
   const routeFilter = new RouteFilter(record);
