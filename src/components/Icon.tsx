@@ -11,5 +11,13 @@ interface IconProps {
 
 /** A decorative icon in the app's stroke width. The surrounding control carries the label. */
 export function Icon({ icon: Glyph, color = 'text', size = sizes.icon }: IconProps) {
-  return <Glyph aria-hidden color={colors[color]} size={size} strokeWidth={sizes.iconStroke} />;
+  return (
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={sizes.iconStroke}
+      style={{ flexShrink: 0 }}
+    />
+  );
 }

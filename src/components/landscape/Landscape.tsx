@@ -124,7 +124,7 @@ export function LandscapeHeader({ scene, children }: LandscapeHeaderProps) {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  sky: { flexGrow: 1, paddingBottom: space.sm },
+  sky: { flexGrow: 1, paddingBottom: space.gutter },
   headerSky: { paddingBottom: space.lg },
   dimmer: { backgroundColor: colors.background },
 });

@@ -53,11 +53,16 @@ export const LandscapeArtwork = memo(function LandscapeArtwork({
   const scale = width / ARTWORK_WIDTH;
   const parentTopY = BAND_TOP_Y - y / scale;
   const missingHeight = BAND_BOTTOM_Y - BAND_TOP_Y - height / scale;
-  const groundY = BAND_BOTTOM_Y - missingHeight + GROUND_FADE;
+  const bandBottomY = BAND_BOTTOM_Y - missingHeight;
+  const groundY = bandBottomY + GROUND_FADE;
 
   function renderRidge(ridge: Ridge) {
     const lift = (missingHeight * ridge.groundMix) / NEAREST_GROUND_MIX;
-    return <RidgeLayer key={ridge.topY} ridge={ridge} scene={scene} lift={lift} />;
+    // Only the nearest ridge reaches the layer's edge, where antialiasing would blend a paler one in.
+    const bottomY = ridge.groundMix === NEAREST_GROUND_MIX ? groundY : bandBottomY;
+    return (
+      <RidgeLayer key={ridge.topY} ridge={ridge} scene={scene} lift={lift} bottomY={bottomY} />
+    );
   }
 
   /** Each layer is only as tall as its content, since Android rasterises an Svg at full size. */
@@ -75,7 +80,7 @@ export const LandscapeArtwork = memo(function LandscapeArtwork({
   }
 
   const mistBands = <MistBands scene={scene} lift={missingHeight / 2} />;
-  const mist = renderLayer(BAND_TOP_Y, groundY - GROUND_FADE, mistBands, DRIFT_DISTANCE);
+  const mist = renderLayer(BAND_TOP_Y, bandBottomY, mistBands, DRIFT_DISTANCE);
 
   return (
     <View style={[layoutStyles.overlay, styles.clip, { backgroundColor: scene.ground }]}>
@@ -91,7 +96,7 @@ export const LandscapeArtwork = memo(function LandscapeArtwork({
       />
       {renderLayer(
         parentTopY,
-        groundY - GROUND_FADE,
+        bandBottomY,
         <>
           <Sky scene={scene} topY={parentTopY} />
           {RIDGES_BEHIND_MIST.map(renderRidge)}

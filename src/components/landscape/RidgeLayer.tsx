@@ -2,10 +2,7 @@ import { useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { mixColors, type Scene } from '../../theme/scenes';
-import { BAND_BOTTOM_Y, FIR, getRidgePath, type Ridge } from './geometry';
-
-/** Below the base of every ridge, and covered by the ground. */
-const FILL_BOTTOM_Y = BAND_BOTTOM_Y + 100;
+import { FIR, getRidgePath, type Ridge } from './geometry';
 
 export function getMistColor(scene: Scene): string {
   return mixColors(scene.farRidge, scene.horizon, 0.55);
@@ -16,9 +13,11 @@ interface RidgeLayerProps {
   scene: Scene;
   /** Upward offset in artwork units. */
   lift: number;
+  /** Where the fill ends, after the lift. */
+  bottomY: number;
 }
 
-export function RidgeLayer({ ridge, scene, lift }: RidgeLayerProps) {
+export function RidgeLayer({ ridge, scene, lift, bottomY }: RidgeLayerProps) {
   const gradientId = useId();
   const topColor = mixColors(scene.farRidge, scene.ground, ridge.groundMix);
   const baseColor =
@@ -47,7 +46,7 @@ export function RidgeLayer({ ridge, scene, lift }: RidgeLayerProps) {
           transform={`translate(${x} ${topY}) scale(${height / FIR.height})`}
         />
       ))}
-      <Path d={getRidgePath(ridge, FILL_BOTTOM_Y)} fill={`url(#${gradientId})`} />
+      <Path d={getRidgePath(ridge, bottomY + lift)} fill={`url(#${gradientId})`} />
     </G>
   );
 }

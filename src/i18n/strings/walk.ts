@@ -9,7 +9,7 @@ const en = {
     title: 'Take your time.',
     reasons: {
       headphones: 'Your headphones disconnected, so the walk is waiting for you.',
-      relaunch: 'Osol closed during your walk. You can pick up where you left off.',
+      relaunch: 'Osol closed during your walk.\nYou can pick up where you left off.',
     },
     restHeading: 'Rest with your breath',
     restMinutes: '{{minutes}} min',
@@ -38,7 +38,7 @@ const ko: typeof en = {
     title: '천천히 해도 괜찮아요.',
     reasons: {
       headphones: '이어폰 연결이 끊어져서 잠시 멈췄어요.',
-      relaunch: '걷는 동안 앱이 닫혔어요. 멈춘 곳에서 이어 걸을 수 있어요.',
+      relaunch: '걷는 동안 앱이 닫혔어요.\n멈춘 곳에서 이어 걸을 수 있어요.',
     },
     restHeading: '숨 고르며 쉬기',
     restMinutes: '{{minutes}}분',

@@ -11,6 +11,7 @@ import { BreathingRing } from '../../components/BreathingRing';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LandscapeScreen } from '../../components/landscape/Landscape';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { space } from '../../theme/tokens';
 import { GuidanceControl } from './GuidanceControl';
 import { LengthPicker } from './LengthPicker';
@@ -20,6 +21,7 @@ export function HomeScreen() {
   const { t } = useTranslation(['home', 'common']);
   const { settings, walkController } = useApplication();
   const isOnboardingDone = useSettings((values) => values.onboardingDone);
+  const isShortScreen = useIsShortScreen();
   if (!isOnboardingDone) return <Redirect href="/onboarding" />;
 
   function startWalk(): void {
@@ -40,7 +42,9 @@ export function HomeScreen() {
 
   return (
     <LandscapeScreen scene="home" sky={heading}>
-      <LengthPicker />
+      <View style={{ marginTop: isShortScreen ? space.sm : space.gutter }}>
+        <LengthPicker />
+      </View>
       <GuidanceControl />
       <MusicControl />
       <BreathingRing icon={Footprints} label={t('start')} onPress={startWalk} />

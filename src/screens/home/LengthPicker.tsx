@@ -6,6 +6,7 @@ import { useApplication, useSettings } from '../../application/applicationContex
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { WALK_LENGTHS, type PlannedMinutes } from '../../model/walk';
 import { sizes } from '../../theme/tokens';
 
@@ -17,6 +18,7 @@ export function LengthPicker() {
   const selectedLength = useSettings((values) => values.lastLength);
   // With large text the pills wrap onto a second line instead of clipping their labels.
   const flexBasis = sizes.touchTarget * useWindowDimensions().fontScale;
+  const minHeight = useIsShortScreen() ? 50 : 55;
 
   return (
     <View role="radiogroup" aria-label={t('length.label')} style={styles.row}>
@@ -31,7 +33,7 @@ export function LengthPicker() {
               minutes === null ? t('length.openLabel') : t('length.minutesLabel', { minutes })
             }
             onPress={() => settings.updateSettings({ lastLength: minutes })}
-            style={[styles.pill, { flexBasis }]}
+            style={[styles.pill, { flexBasis, minHeight }]}
           >
             {minutes === null ? (
               <Icon icon={InfinityIcon} color={color} size={22} />
@@ -56,6 +58,6 @@ export function LengthPicker() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pill: { flexGrow: 1, minHeight: 55 },
+  pill: { flexGrow: 1 },
   unit: { marginTop: -3 },
 });

@@ -9,6 +9,7 @@ import { LandscapeScreen } from '../../components/landscape/Landscape';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { REST_LENGTHS } from '../../model/walk';
 import { space } from '../../theme/tokens';
 import type { WalkState } from '../../walk/walkState';
@@ -18,6 +19,7 @@ type PauseScreenProps = Pick<WalkState, 'phase' | 'pauseReason' | 'endRunsClosin
 export function PauseScreen({ phase, pauseReason, endRunsClosing }: PauseScreenProps) {
   const { t } = useTranslation('walk');
   const { walkController } = useApplication();
+  const isShortScreen = useIsShortScreen();
   const explanation =
     pauseReason === null || pauseReason === 'user' ? null : t(`pause.reasons.${pauseReason}`);
   const endCaption = t(endRunsClosing ? 'pause.endWithClosing' : 'pause.endAtOnce');
@@ -41,7 +43,12 @@ export function PauseScreen({ phase, pauseReason, endRunsClosing }: PauseScreenP
 
   return (
     <LandscapeScreen scene={phase} dimming={0.45} sky={heading}>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        style={{ marginTop: isShortScreen ? space.sm : space.gutter }}
+      >
         {t('pause.restHeading')}
       </AppText>
       <View style={styles.restLengths}>

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   sentence: { flexGrow: 1, justifyContent: 'center' },
   controls: { paddingTop: space.xl, paddingBottom: space.md },
-  shortControls: { paddingTop: space.sm, paddingBottom: space.sm },
+  shortControls: { paddingTop: space.gutter, paddingBottom: space.sm },
 });
