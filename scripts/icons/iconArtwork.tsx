@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 
 import {
+  ARTWORK_WIDTH,
   FIR,
   getRidgePath,
   HORIZON_Y,
@@ -15,12 +16,20 @@ const scene = scenes.home;
 const MIST_COLOR = mixColors(scene.farRidge, scene.horizon, 0.55);
 
 /** The square of the landscape that an icon shows, in artwork units. */
-const CROP = { centerX: 226, centerY: 504, size: 216 };
+const CROP = { centerX: ARTWORK_WIDTH / 2, centerY: 524, size: ARTWORK_WIDTH };
 /** The nearest ridge moves up this far, so that the sun and the trail fit in one square. */
-const MAX_LIFT = 104;
+const MAX_LIFT = 44;
 const NEAREST_GROUND_MIX = Math.max(...RIDGES.map((ridge) => ridge.groundMix));
-/** Larger than in the app, to stay legible at 40 px. */
-const ICON_SUN = { x: CROP.centerX, y: SUN.y - 6, radius: SUN.radius * 1.45 };
+/** The sun and the trail are centred and larger than in the app, to stay legible at 40 px. */
+const ICON_SUN = { x: CROP.centerX, y: SUN.y - 22, radius: SUN.radius * 2.5 };
+const TRAIL_TIP = { x: 226, y: 612 };
+const TRAIL_TRANSFORM = `translate(${CROP.centerX + 8} ${TRAIL_TIP.y - MAX_LIFT - 2}) scale(1.6) translate(${-TRAIL_TIP.x} ${-TRAIL_TIP.y})`;
+/** Each ridge has a mirrored copy on either side, for an image that is wider than `CROP`. */
+const RIDGE_TRANSFORMS = [
+  'scale(-1 1)',
+  `translate(${2 * ARTWORK_WIDTH} 0) scale(-1 1)`,
+  'scale(1)',
+];
 const FILL_BOTTOM_Y = TRAIL.bottomY + MAX_LIFT;
 
 function getLiftTransform(share: number): string {
@@ -57,7 +66,7 @@ function VerticalGradient({ id, topY, bottomY, colors }: VerticalGradientProps) 
 }
 
 function RidgeShape({ ridge }: { ridge: Ridge }) {
-  const id = `ridge-${ridge.topY}`;
+  const id = useId();
   const topColor = mixColors(scene.farRidge, scene.ground, ridge.groundMix);
   const baseColor =
     ridge.mistMix === null ? scene.ground : mixColors(topColor, MIST_COLOR, ridge.mistMix);
@@ -107,13 +116,17 @@ function Scenery() {
         bottomY={TRAIL.topY + 150}
         colors={[scene.sun, scene.horizon, scene.farRidge, scene.skyMiddle]}
       />
-      <rect width="200%" height={FILL_BOTTOM_Y} fill="url(#sky)" />
+      <rect x="-50%" width="200%" height={FILL_BOTTOM_Y} fill="url(#sky)" />
       <circle cx={ICON_SUN.x} cy={ICON_SUN.y} r={ICON_SUN.radius * 3} fill="url(#glow)" />
       <circle cx={ICON_SUN.x} cy={ICON_SUN.y} r={ICON_SUN.radius} fill={scene.sun} />
-      {RIDGES.map((ridge) => (
-        <RidgeShape key={ridge.topY} ridge={ridge} />
-      ))}
-      <path d={TRAIL.path} fill="url(#trail)" transform={getLiftTransform(1)} />
+      {RIDGES.map((ridge) =>
+        RIDGE_TRANSFORMS.map((transform) => (
+          <g key={transform} transform={transform}>
+            <RidgeShape ridge={ridge} />
+          </g>
+        )),
+      )}
+      <path d={TRAIL.path} fill="url(#trail)" transform={TRAIL_TRANSFORM} />
     </>
   );
 }
@@ -141,6 +154,9 @@ export function drawRoundScenery(cropShare: number): ReactElement {
       <g clipPath="url(#disc)">
         <Scenery />
       </g>
+      <g fill="none" stroke={mixColors(scene.ground, scene.farRidge, 0.6)} strokeWidth={2.5}>
+        <CropCircle />
+      </g>
     </Canvas>
   );
 }
@@ -153,11 +169,15 @@ export function drawSilhouette(cropShare: number): ReactElement {
   return (
     <Canvas cropShare={cropShare}>
       <mask id="silhouette">
-        <circle cx={ICON_SUN.x} cy={ICON_SUN.y - 6} r={ICON_SUN.radius * 1.25} fill="white" />
-        <g transform={getLiftTransform(1)}>
-          <path d={groundPath} fill="white" />
-          <path d={TRAIL.path} fill="black" stroke="black" strokeWidth={5} />
-        </g>
+        <circle cx={ICON_SUN.x} cy={ICON_SUN.y} r={ICON_SUN.radius * 1.5} fill="white" />
+        <path d={groundPath} fill="white" transform={getLiftTransform(1)} />
+        <path
+          d={TRAIL.path}
+          fill="black"
+          stroke="black"
+          strokeWidth={8}
+          transform={TRAIL_TRANSFORM}
+        />
       </mask>
       <g fill="white" mask="url(#silhouette)">
         <CropCircle />
