@@ -7,7 +7,6 @@ export const PRONUNCIATION_OVERRIDES: Record<string, string> = {
   무늬: '무니',
 
   // Articles 18 and 23 across a space: nasalization, and tensification after a stop.
-  '곧 멈': '곤 멈',
   '몇 걸음': '몇 껄음',
   '몇 번': '몇 뻔',
   '바깥 소리': '바깥 쏘리',
@@ -27,8 +26,6 @@ export const PRONUNCIATION_OVERRIDES: Record<string, string> = {
   '마칠 준비': '마칠 쭌비',
   '멈출 자리': '멈출 짜리',
   '부를 수': '부를 쑤',
-  을수록: '을쑤록',
-  '할 것': '할 껏',
   '할 수': '할 쑤',
   '할 시간': '할 씨간',
 
@@ -51,4 +48,6 @@ export const PRONUNCIATION_OVERRIDES: Record<string, string> = {
 
   // Article 29: ㄴ is inserted before 이 at the start of a word.
   '다음 일': '다음 닐',
+  양옆: '양녚',
+  '지난 일': '지난 닐',
 };

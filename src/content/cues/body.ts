@@ -11,7 +11,7 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'Lift your shoulders a little, then let them drop.',
       },
       'body-guide-02': {
-        ko: '두 팔이 저절로 흔들리도록 두어 보세요.',
+        ko: '두 팔은 저절로 흔들리게 그냥 두세요.',
         en: 'Let your arms swing by themselves.',
       },
       'body-guide-03': {
@@ -24,11 +24,11 @@ export const BODY_POOLS: readonly CuePool[] = [
       },
       'body-guide-05': {
         ko: '걸을 때마다 무릎이 접히고 펴지는 것을 느껴 보세요.',
-        en: 'Feel your knees fold and open with each step.',
+        en: 'Feel your knees bend and straighten with each step.',
       },
       'body-guide-06': {
-        ko: '골반이 좌우로 조금씩 움직이는 것을 느껴 보세요.',
-        en: 'Feel the slight sway of your hips from side to side.',
+        ko: '걸음을 따라 골반이 좌우로 조금씩 흔들리고 있어요.',
+        en: 'Your hips sway a little from side to side as you walk.',
       },
       'body-guide-07': {
         ko: '손바닥과 손끝에는 지금 어떤 느낌이 있나요?',
@@ -43,7 +43,7 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'Smooth your brow and soften around your eyes.',
       },
       'body-guide-10': {
-        ko: '허리에서 목까지, 등을 따라 천천히 느껴 보세요.',
+        ko: '허리에서 목까지, 등의 느낌을 천천히 살펴보세요.',
         en: 'Slowly feel your way up your back, from waist to neck.',
       },
       'body-guide-11': {
@@ -55,8 +55,8 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'Find the place in your body that is most at ease.',
       },
       'body-guide-13': {
-        ko: '불편한 곳이 있다면, 몸이 편한 쪽으로 걸음을 바꿔 주세요.',
-        en: 'If anywhere is uncomfortable, change your walk to suit it.',
+        ko: '불편한 곳이 있다면, 보폭과 속도를 몸에 맞춰 주세요.',
+        en: 'If you feel any discomfort, adjust your stride and pace to suit.',
       },
       'body-guide-14': {
         ko: '얼굴에 닿는 공기의 온도를 느껴 보세요.',
@@ -67,8 +67,8 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'From head to toe, your whole body is walking together.',
       },
       'body-guide-16': {
-        ko: '몸이 앞으로 쏠려 있는지, 곧게 서 있는지 살펴보세요.',
-        en: 'Notice whether your body is leaning forward or upright.',
+        ko: '몸이 앞으로 쏠렸는지, 뒤로 기울었는지 살펴보세요.',
+        en: 'Notice whether your body leans forward or back.',
       },
       'body-guide-17': {
         ko: '다리를 앞으로 이끄는 허벅지의 힘을 느껴 보세요.',
@@ -83,16 +83,16 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'Walk with the hint of a smile on your lips.',
       },
       'body-guide-20': {
-        ko: '배에 준 힘을 풀고, 말랑하게 두어 보세요.',
-        en: 'Stop holding your belly in, and let it be soft.',
+        ko: '배에 주고 있던 힘을 살며시 빼 보세요.',
+        en: 'If you are holding your belly in, let it soften.',
       },
       'body-guide-21': {
         ko: '몸이 스스로 균형을 잡는 것을 지켜보세요.',
         en: 'Watch how your body finds its own balance.',
       },
       'body-guide-22': {
-        ko: '오늘은 몸의 무게가 어떻게 느껴지나요?',
-        en: 'How does the weight of your body feel today?',
+        ko: '오늘은 몸이 가벼운지 무거운지 느껴 볼까요?',
+        en: 'Does your body feel light or heavy today?',
       },
     },
   },
@@ -110,24 +110,24 @@ export const BODY_POOLS: readonly CuePool[] = [
         en: 'It’s natural for the mind to roam, so just feel your body again.',
       },
       'body-return-03': {
-        ko: '생각이 몸 어딘가에 긴장을 남겼는지 살펴보세요.',
-        en: 'See whether your thoughts left any tension in your body.',
+        ko: '다시 몸으로 돌아와서, 생각이 남긴 긴장을 살펴보세요.',
+        en: 'Come back to your body, and notice any tension your thoughts left.',
       },
       'body-return-04': {
         ko: '집에 돌아오듯, 마음을 몸으로 데려오세요.',
         en: 'Bring your mind back to your body, like coming home.',
       },
       'body-return-05': {
-        ko: '하던 생각을 잠시 쉬고, 몸에게 안부를 물어보세요.',
+        ko: '하던 생각은 잠시 내려놓고, 몸의 안부를 물어보세요.',
         en: 'Give your thoughts a rest, and ask your body how it is.',
       },
       'body-return-06': {
-        ko: '마음이 흩어졌다면, 몸의 가장 또렷한 감각을 찾아보세요.',
-        en: 'If your mind is scattered, find the clearest feeling in your body.',
+        ko: '마음이 흩어졌다면, 몸의 중심으로 다시 모아 보세요.',
+        en: 'If your mind is scattered, gather it in the centre of your body.',
       },
       'body-return-07': {
-        ko: '풀리지 않는 고민은 두고, 몸의 움직임만 따라가 보세요.',
-        en: 'Leave the problem unsolved, and follow your body as it moves.',
+        ko: '풀리지 않는 고민은 잠시 두고, 몸의 움직임을 따라가 보세요.',
+        en: 'Leave any problem unsolved for now, and follow your body as it moves.',
       },
     },
   },

@@ -23,7 +23,7 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
         en: 'Feel the breath brush the tip of your nose as you walk.',
       },
       'breath-steps-guide-05': {
-        ko: '숨을 따라 배가 부풀고 가라앉는 것을 느껴 보세요.',
+        ko: '배가 부풀었다 가라앉는 것을 느끼며 숨 쉬어 보세요.',
         en: 'Feel your belly rise and fall with the breath.',
       },
       'breath-steps-guide-06': {
@@ -44,26 +44,26 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
       },
       'breath-steps-guide-10': {
         ko: '들어오는 숨과 나가는 숨의 온도를 견주어 보세요.',
-        en: 'Compare the warmth of the breath coming in and going out.',
+        en: 'Compare the temperature of the breath coming in and going out.',
       },
       'breath-steps-guide-11': {
         ko: '숨을 내쉴 때마다 걸음에서 힘을 조금씩 빼 보세요.',
         en: 'With each out-breath, take a little effort out of your steps.',
       },
       'breath-steps-guide-12': {
-        ko: '숨을 들이쉴 때 갈비뼈가 넓어지는 것을 느껴 보세요.',
-        en: 'Feel your ribs widen as you breathe in.',
+        ko: '들숨에 옆구리가 살며시 넓어지는 것이 느껴지나요?',
+        en: 'Can you feel your sides widen a little as you breathe in?',
       },
       'breath-steps-guide-13': {
-        ko: '숨과 걸음이 함께 만드는 리듬을 타 보세요.',
+        ko: '호흡과 걸음이 함께 만드는 리듬을 타 보세요.',
         en: 'Ride the rhythm that your breath and steps make together.',
       },
       'breath-steps-guide-14': {
-        ko: '숨이 가빠지지 않을 만큼만 천천히 걸어 보세요.',
-        en: 'Walk slowly enough that your breath never has to hurry.',
+        ko: '숨이 짧으면 짧은 대로, 길면 긴 대로 그냥 두세요.',
+        en: 'Let a short breath be short, and a long breath be long.',
       },
       'breath-steps-guide-15': {
-        ko: '숨 하나를 처음부터 끝까지 따라가며 걸어 보세요.',
+        ko: '한 호흡을 처음부터 끝까지 따라가며 걸어 보세요.',
         en: 'As you walk, follow a single breath from beginning to end.',
       },
       'breath-steps-guide-16': {
@@ -83,12 +83,12 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
         en: 'Imagine the out-breath flowing all the way down to your toes.',
       },
       'breath-steps-guide-20': {
-        ko: '숨을 들이쉬기 시작할 때 어느 발이 앞에 있나요?',
+        ko: '들숨이 시작될 때, 어느 발이 앞에 있나요?',
         en: 'Which foot is in front when an in-breath begins?',
       },
       'breath-steps-guide-21': {
-        ko: '걸음 사이로 들리는 내 숨소리에 귀 기울여 보세요.',
-        en: 'Listen for the sound of your own breath between steps.',
+        ko: '발소리 사이로 들리는 내 숨소리에 귀 기울여 보세요.',
+        en: 'Listen for the sound of your own breath between footsteps.',
       },
       'breath-steps-guide-22': {
         ko: '숨이 가장 잘 느껴지는 곳에 마음을 두고 걸어 보세요.',
@@ -110,24 +110,24 @@ export const BREATH_STEPS_POOLS: readonly CuePool[] = [
         en: 'If you forgot the breath for a while, simply join the next one.',
       },
       'breath-steps-return-03': {
-        ko: '맴도는 생각은 내쉬는 숨에 실어 보내세요.',
-        en: 'Let any circling thought leave with your out-breath.',
+        ko: '맴도는 생각은 날숨에 실어 보내고, 숨으로 돌아오세요.',
+        en: 'Breathe out any circling thought, and come back to the breath.',
       },
       'breath-steps-return-04': {
-        ko: '마음이 어디를 다녀왔든, 숨은 여기서 기다리고 있어요.',
-        en: 'Wherever your mind has been, your breath is waiting here.',
+        ko: '마음이 어디를 다녀왔든, 늘 곁에 있는 숨을 만나 보세요.',
+        en: 'Wherever your mind has been, rejoin the breath that is always here.',
       },
       'breath-steps-return-05': {
-        ko: '마음이 앞서갔다면, 숨과 나란히 걷도록 불러 주세요.',
-        en: 'If your mind has run ahead, invite it to walk beside your breath.',
+        ko: '마음이 앞서갔다면, 숨과 걸음 곁으로 불러 주세요.',
+        en: 'If your mind has run ahead, call it back to your breath and steps.',
       },
       'breath-steps-return-06': {
         ko: '딴생각이 들어도 괜찮으니, 그저 다시 숨을 느껴 보세요.',
         en: 'It’s all right to be distracted, so simply feel the breath again.',
       },
       'breath-steps-return-07': {
-        ko: '깊은 숨 한 번으로 흩어진 마음을 모아 보세요.',
-        en: 'Gather a scattered mind with a single deep breath.',
+        ko: '숨을 한 번 깊게 쉬며, 흩어진 마음을 다시 모아 보세요.',
+        en: 'Take a deep breath, and gather your scattered attention again.',
       },
     },
   },

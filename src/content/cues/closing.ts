@@ -20,12 +20,12 @@ export const CLOSING_POOLS: readonly CuePool[] = [
         en: 'Walk a little more slowly, savouring these last steps.',
       },
       'closing-slow-04': {
-        ko: '마칠 준비를 하며, 내쉴 때마다 속도를 늦춰 보세요.',
+        ko: '마칠 준비를 하며, 숨을 내쉴 때마다 속도를 늦춰 보세요.',
         en: 'As the walk draws to a close, slow down with each out-breath.',
       },
       'closing-slow-05': {
-        ko: '곧 멈출 자리를 살피며, 서서히 속도를 줄여 보세요.',
-        en: 'Ease your pace, and look out for a place to stop soon.',
+        ko: '안전하게 멈출 자리를 살피며, 서서히 속도를 줄여 보세요.',
+        en: 'Ease your pace, and look out for a safe place to stop.',
       },
     },
   },
@@ -40,7 +40,7 @@ export const CLOSING_POOLS: readonly CuePool[] = [
         en: 'Stop in a safe spot, with your feet side by side.',
       },
       'closing-stop-02': {
-        ko: '안전한 자리에 멈춰, 몸에 남은 여운을 느껴 보세요.',
+        ko: '안전한 자리에 멈춰 선 뒤, 몸에 남은 여운을 느껴 보세요.',
         en: 'Stop somewhere safe and feel the walk linger in your body.',
       },
       'closing-stop-03': {
@@ -48,7 +48,7 @@ export const CLOSING_POOLS: readonly CuePool[] = [
         en: 'Come to a stop in a safe place, and take a deep breath.',
       },
       'closing-stop-04': {
-        ko: '안전한 곳에 멈춰, 지금 마음이 어떤지 살펴보세요.',
+        ko: '이제 안전한 곳에 멈춰 서서, 마음이 어떤지 살펴볼까요?',
         en: 'Stop somewhere safe and notice how you feel now.',
       },
       'closing-stop-05': {
@@ -68,12 +68,12 @@ export const CLOSING_POOLS: readonly CuePool[] = [
         en: 'Take the feeling of these steps back into your day.',
       },
       'closing-return-02': {
-        ko: '시간을 내어 준 나에게 고마워하며, 걷기를 마치세요.',
+        ko: '시간을 내어 준 자신에게 고마워하며, 걷기를 마치세요.',
         en: 'End your walk by thanking yourself for making the time.',
       },
       'closing-return-03': {
         ko: '걷기는 여기서 마치고, 남은 하루도 편안히 보내세요.',
-        en: 'The walk ends here, and may the rest of your day be gentle.',
+        en: 'As your walk ends, may the rest of your day be peaceful.',
       },
       'closing-return-04': {
         ko: '일상이 바빠질 때면, 오늘의 발걸음을 떠올려 보세요.',

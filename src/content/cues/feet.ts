@@ -11,8 +11,8 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'Feel the moment your heel meets the ground.',
       },
       'feet-guide-02': {
-        ko: '무게가 뒤꿈치에서 발끝으로 옮겨 가는 것을 느껴 보세요.',
-        en: 'Feel your weight roll from heel to toe.',
+        ko: '발을 디디면, 무게가 뒤꿈치에서 발끝으로 옮겨 가요.',
+        en: 'As your foot lands, your weight rolls from heel to toe.',
       },
       'feet-guide-03': {
         ko: '발가락이 땅을 살짝 밀어내는 힘을 느껴 보세요.',
@@ -27,8 +27,8 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'For a few steps, attend only to your left foot.',
       },
       'feet-guide-06': {
-        ko: '오른발이 한 걸음을 마칠 때까지 마음으로 따라가 보세요.',
-        en: 'Follow your right foot through the whole of a step.',
+        ko: '오른발을 들어서 내려놓기까지, 마음으로 따라가 보세요.',
+        en: 'Follow your right foot from when it lifts until it lands.',
       },
       'feet-guide-07': {
         ko: '발밑이 단단한지 푹신한지 느껴 보세요.',
@@ -39,16 +39,16 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'Notice how your shoe wraps the top of your foot.',
       },
       'feet-guide-09': {
-        ko: '지금 발에서 온기가 얼마나 느껴지나요?',
-        en: 'How much warmth can you feel in your feet just now?',
+        ko: '지금 발이 따뜻한지 서늘한지 살펴볼까요?',
+        en: 'Do your feet feel warm or cool just now?',
       },
       'feet-guide-10': {
         ko: '땅을 어루만지듯 발을 부드럽게 디뎌 보세요.',
         en: 'Set each foot down softly, as if to soothe the ground.',
       },
       'feet-guide-11': {
-        ko: '발목이 굽혀졌다 펴지는 움직임을 느껴 보세요.',
-        en: 'Feel your ankles bend and straighten.',
+        ko: '걸을 때 발목은 어떻게 움직이고 있나요?',
+        en: 'How do your ankles move as you walk?',
       },
       'feet-guide-12': {
         ko: '발바닥에서 가장 세게 눌리는 곳은 어디인가요?',
@@ -76,7 +76,7 @@ export const FEET_POOLS: readonly CuePool[] = [
       },
       'feet-guide-18': {
         ko: '길의 작은 굴곡을 발바닥으로 읽어 보세요.',
-        en: 'Let your soles read the small rises and dips of the way.',
+        en: 'Let your soles read the small bumps and dips in the ground.',
       },
       'feet-guide-19': {
         ko: '디딜 때마다 땅이 발을 받쳐 주고 있어요.',
@@ -87,8 +87,8 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'Shorten your stride a little and feel your feet in finer detail.',
       },
       'feet-guide-21': {
-        ko: '시선은 앞에 두고, 마음만 발로 내려보내 보세요.',
-        en: 'Keep your eyes ahead, and send only your attention to your feet.',
+        ko: '시선은 앞에 두고, 발은 느낌으로만 살펴보세요.',
+        en: 'Keep your eyes ahead, and follow your feet by feel alone.',
       },
       'feet-guide-22': {
         ko: '여기까지 데려다준 두 발에 고마움을 전해 보세요.',
@@ -102,8 +102,8 @@ export const FEET_POOLS: readonly CuePool[] = [
     step: null,
     sentences: {
       'feet-return-01': {
-        ko: '생각이 멀리 갔다면, 발바닥으로 살며시 돌아오세요.',
-        en: 'If your thoughts have wandered, come gently back to your soles.',
+        ko: '생각이 멀리 갔다면, 발바닥의 감각으로 돌아오세요.',
+        en: 'If your thoughts have wandered, come back to the feel of your soles.',
       },
       'feet-return-02': {
         ko: '잠깐 놓쳤더라도, 다음 걸음에서 다시 발을 느끼면 돼요.',
@@ -122,11 +122,11 @@ export const FEET_POOLS: readonly CuePool[] = [
         en: 'Notice where your mind has been, then feel your feet again.',
       },
       'feet-return-06': {
-        ko: '딴생각을 하는 동안에도 발은 꾸준히 걷고 있었어요.',
-        en: 'Even while your mind was away, your feet kept quietly walking.',
+        ko: '생각하는 동안에도 걷고 있던 두 발을 다시 만나 보세요.',
+        en: 'Come back to your feet, which kept walking while you were thinking.',
       },
       'feet-return-07': {
-        ko: '처음 걷는 것처럼, 발의 느낌에서 새로 시작해 볼까요?',
+        ko: '처음 걷는 것처럼, 발의 느낌부터 새로 시작해 볼까요?',
         en: 'Shall we start afresh with your feet, as if new to walking?',
       },
     },

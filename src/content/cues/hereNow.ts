@@ -15,7 +15,7 @@ export const HERE_NOW_POOLS: readonly CuePool[] = [
         en: 'With every step, imagine that you have already arrived.',
       },
       'here-now-guide-03': {
-        ko: '걷고 있다는 것을 그저 알면서 걸어 보세요.',
+        ko: '걸을 때는, 그저 걷고 있음을 알아차려 보세요.',
         en: 'Walk, and simply know that you are walking.',
       },
       'here-now-guide-04': {
@@ -23,24 +23,24 @@ export const HERE_NOW_POOLS: readonly CuePool[] = [
         en: 'Feel your feet, your breath and the sounds all at once.',
       },
       'here-now-guide-05': {
-        ko: '지금 마음에는 어떤 기분이 머물고 있나요?',
-        en: 'What mood is with you just now?',
+        ko: '지금은 어떤 기분으로 걷고 있나요?',
+        en: 'What mood are you walking in just now?',
       },
       'here-now-guide-06': {
         ko: '어떤 감정이 찾아오든, 곁에 두고 함께 걸어 보세요.',
         en: 'Whatever feeling comes, let it walk beside you.',
       },
       'here-now-guide-07': {
-        ko: '이 순간에는 잘해야 할 것이 아무것도 없어요.',
+        ko: '이 순간만큼은 잘하려고 애쓰지 않아도 돼요.',
         en: 'There is nothing to get right in this moment.',
       },
       'here-now-guide-08': {
-        ko: '속으로 지금, 여기, 하고 말하며 걸어 보세요.',
-        en: 'As you walk, say “here, now” to yourself.',
+        ko: '걸음에 맞춰 지금, 여기, 하고 속으로 말해 보세요.',
+        en: 'In time with your steps, say “here, now” to yourself.',
       },
       'here-now-guide-09': {
-        ko: '같은 걸음은 없으니, 걸음마다 새롭게 만나 보세요.',
-        en: 'No step is like the last, so meet each of them fresh.',
+        ko: '똑같은 걸음은 없으니, 매번 새롭게 디뎌 보세요.',
+        en: 'No step is like the last, so take each of them afresh.',
       },
       'here-now-guide-10': {
         ko: '지금 가장 또렷하게 느껴지는 것에 머물러 보세요.',
@@ -71,8 +71,8 @@ export const HERE_NOW_POOLS: readonly CuePool[] = [
         en: 'Leave the walking to your body, and let it happen.',
       },
       'here-now-guide-17': {
-        ko: '움직임 속에서도 고요한 곳이 있는지 느껴 보세요.',
-        en: 'See if there is a stillness inside all this movement.',
+        ko: '움직이는 가운데서도, 내 안의 고요를 느껴 보세요.',
+        en: 'Even as you move, feel the stillness inside you.',
       },
       'here-now-guide-18': {
         ko: '이 순간의 작은 즐거움을 천천히 음미해 보세요.',
@@ -83,12 +83,12 @@ export const HERE_NOW_POOLS: readonly CuePool[] = [
         en: 'Keep yourself company as you would an old friend.',
       },
       'here-now-guide-20': {
-        ko: '서두르는 마음이 있다면, 한 박자 쉬어 가도 좋아요.',
+        ko: '서두르는 마음이 있다면, 한 박자 늦춰도 좋아요.',
         en: 'If part of you is hurrying, it’s fine to ease off a little.',
       },
       'here-now-guide-21': {
-        ko: '살아서 걷고 있다는 것을 가만히 느껴 보세요.',
-        en: 'Quietly feel what it is to be alive and walking.',
+        ko: '지금 이렇게 살아 있음을 가만히 느껴 보세요.',
+        en: 'Quietly feel what it is to be alive right now.',
       },
       'here-now-guide-22': {
         ko: '이 시간은 온전히 나에게 주는 선물이에요.',
@@ -102,32 +102,32 @@ export const HERE_NOW_POOLS: readonly CuePool[] = [
     step: null,
     sentences: {
       'here-now-return-01': {
-        ko: '마음이 어제에 가 있었다면, 지금 여기로 돌아오세요.',
-        en: 'If your mind was in yesterday, come back to here and now.',
+        ko: '마음이 지난 일에 가 있었다면, 지금 여기로 돌아오세요.',
+        en: 'If your mind was in the past, come back to the here and now.',
       },
       'here-now-return-02': {
-        ko: '다음 일은 그때에 맡기고, 지금 이 걸음으로 돌아오세요.',
-        en: 'Leave what comes next for later, and return to this step, now.',
+        ko: '다음 일은 나중에 생각하고, 지금 이 걸음에 마음을 두세요.',
+        en: 'Leave what comes next for later, and be with this step now.',
       },
       'here-now-return-03': {
-        ko: '생각했구나, 하고 알아차린 뒤 지금으로 돌아오세요.',
-        en: 'Note to yourself, “thinking,” and come back to now.',
+        ko: '생각했구나, 하고 미소 지은 뒤, 지금 이 순간을 느껴 보세요.',
+        en: 'Note “thinking” with a smile, then feel this moment, here and now.',
       },
       'here-now-return-04': {
-        ko: '몇 번을 떠나도, 지금 여기로 다시 오면 돼요.',
-        en: 'However often you leave, you can always come back here.',
+        ko: '마음이 몇 번을 달아나도, 지금 여기로 다시 오면 돼요.',
+        en: 'However often your mind slips away, you can always come back here.',
       },
       'here-now-return-05': {
-        ko: '딴생각을 알아차린 순간, 이미 지금 여기에 와 있어요.',
-        en: 'The moment you notice you have drifted, you are already here.',
+        ko: '딴생각은 알아차리면 충분하니, 지금 여기로 돌아오세요.',
+        en: 'Noticing that you drifted is enough, so come back to the here and now.',
       },
       'here-now-return-06': {
         ko: '떠돌다 돌아온 마음을 지금 여기서 반겨 주세요.',
-        en: 'Welcome your wandering mind back to here and now.',
+        en: 'Welcome your wandering mind back to the here and now.',
       },
       'here-now-return-07': {
-        ko: '마음도 지금 여기에서 함께 걷고 있나요?',
-        en: 'Is your mind walking here with you now?',
+        ko: '몸이 걷고 있는 지금 여기로, 마음도 불러 볼까요?',
+        en: 'Shall we call your mind back here, where your body is walking?',
       },
     },
   },

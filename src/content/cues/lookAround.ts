@@ -11,8 +11,8 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Ease your pace a little and take a slow look around.',
       },
       'look-around-guide-02': {
-        ko: '고개를 들고, 길이 이어지는 먼 곳을 바라보세요.',
-        en: 'Lift your head and look along the way into the distance.',
+        ko: '고개를 들고, 이 길이 어디로 이어지는지 바라보세요.',
+        en: 'Lift your head and see where the way ahead leads.',
       },
       'look-around-guide-03': {
         ko: '앞을 살핀 뒤, 왼쪽에 무엇이 있는지 잠깐 보세요.',
@@ -31,8 +31,8 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Find something small that you would usually pass by.',
       },
       'look-around-guide-07': {
-        ko: '앞을 보면서, 시야의 양쪽 끝까지 함께 느껴 보세요.',
-        en: 'While you look ahead, take in the edges of your vision too.',
+        ko: '앞을 보면서, 시야를 양옆으로 넓혀 보세요.',
+        en: 'Keep looking ahead, and let your view widen to both sides.',
       },
       'look-around-guide-08': {
         ko: '주변에서 가장 오래되어 보이는 것은 무엇인가요?',
@@ -59,8 +59,8 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Is there anything here that tells you the season?',
       },
       'look-around-guide-14': {
-        ko: '발밑이 안전할 때, 눈높이보다 조금 위를 보세요.',
-        en: 'When your footing is safe, look a little above eye level.',
+        ko: '앞길을 확인한 뒤, 눈높이보다 조금 위를 잠깐 보세요.',
+        en: 'Check the way ahead, then glance a little above eye level.',
       },
       'look-around-guide-15': {
         ko: '가까운 곳에서 먼 곳으로 시선을 천천히 옮겨 보세요.',
@@ -75,20 +75,20 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'How wide does the space around you feel?',
       },
       'look-around-guide-18': {
-        ko: '주변을 둘러보며, 공기에 어떤 냄새가 있는지 맡아 보세요.',
-        en: 'As you look around, notice any scent in the air.',
+        ko: '이곳에서는 어떤 냄새가 나는지 가만히 맡아 보세요.',
+        en: 'Notice what this place smells like.',
       },
       'look-around-guide-19': {
         ko: '좋다 싫다 가리지 말고, 주변을 있는 그대로 보세요.',
         en: 'See your surroundings as they are, without liking or disliking.',
       },
       'look-around-guide-20': {
-        ko: '조금 전과 비교해 주변이 어떻게 달라졌나요?',
-        en: 'How have your surroundings changed in the last little while?',
+        ko: '걸어오는 동안 주변은 어떻게 달라졌나요?',
+        en: 'How have your surroundings changed along the way?',
       },
       'look-around-guide-21': {
-        ko: '마주치는 모든 것에 다정한 눈길을 보내 보세요.',
-        en: 'Give a kind look to everything you come across.',
+        ko: '마주치는 것마다 다정한 눈으로 바라봐 주세요.',
+        en: 'Look kindly on each thing you come across.',
       },
       'look-around-guide-22': {
         ko: '지금 걷고 있는 나도 이 풍경의 일부예요.',
@@ -114,11 +114,11 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Look around and see how far you came while you were thinking.',
       },
       'look-around-return-04': {
-        ko: '놓친 풍경은 보내 주고, 지금 주변을 둘러보세요.',
-        en: 'Let the views you missed go, and look around you now.',
+        ko: '풍경을 놓쳤어도 괜찮으니, 지금부터 주변을 바라보세요.',
+        en: 'It’s all right if you missed the view, so just look around you now.',
       },
       'look-around-return-05': {
-        ko: '마음이 떠돌 때는 주변의 한 가지에 눈길을 주세요.',
+        ko: '마음이 떠돌 때는, 주변의 사물 하나에 눈길을 주세요.',
         en: 'When your mind roams, let your eyes find something around you.',
       },
       'look-around-return-06': {
@@ -126,8 +126,8 @@ export const LOOK_AROUND_POOLS: readonly CuePool[] = [
         en: 'Put worries aside for now, and be curious about what’s around you.',
       },
       'look-around-return-07': {
-        ko: '딴생각에서 돌아왔다면, 주변과 새로 인사해 보세요.',
-        en: 'As you come back from a thought, greet the world around you anew.',
+        ko: '딴생각이 지나갔다면, 주변 풍경에 다시 눈인사를 해 보세요.',
+        en: 'As a stray thought passes, greet the world around you again.',
       },
     },
   },

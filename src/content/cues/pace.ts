@@ -17,19 +17,19 @@ export const PACE_POOLS: readonly CuePool[] = [
       },
       'slow-down-03': {
         ko: '심박수가 높으니, 숨이 편해질 때까지 천천히 걸으세요.',
-        en: 'Your heart rate has risen, so walk slowly until breathing is easy.',
+        en: 'Your heart rate is high, so walk slowly until your breathing eases.',
       },
       'slow-down-04': {
         ko: '바쁘게 뛰는 심장을 위해, 속도를 조금 낮춰 볼까요?',
         en: 'Your heart is working hard, so let’s ease the pace.',
       },
       'slow-down-05': {
-        ko: '심박이 빠르니, 천천히 걷거나 안전한 곳에서 쉬어 가세요.',
-        en: 'Your heart rate is quick, so slow down or rest somewhere safe.',
+        ko: '맥박이 빠르니, 천천히 걷거나 안전한 곳에서 쉬어 가세요.',
+        en: 'Your pulse is fast, so slow down or rest somewhere safe.',
       },
       'slow-down-06': {
-        ko: '심박이 조금 빨라졌으니, 길게 내쉬며 속도를 줄여 보세요.',
-        en: 'Your heart has sped up a little, so take a long breath out and slow down.',
+        ko: '맥박이 조금 빨라졌으니, 숨을 고르며 속도를 줄여 보세요.',
+        en: 'Your pulse has sped up a little, so steady your breath and slow down.',
       },
     },
   },
@@ -44,8 +44,8 @@ export const PACE_POOLS: readonly CuePool[] = [
         en: 'Slow to a pace where you could talk gently.',
       },
       'feel-02': {
-        ko: '숨이 차다면, 말하기 편한 속도로 늦춰 보세요.',
-        en: 'If you are short of breath, slow down until talking would be easy.',
+        ko: '숨이 가빠지지 않도록, 여유 있는 속도로 걸어 보세요.',
+        en: 'Keep to a pace easy enough that you never get short of breath.',
       },
       'feel-03': {
         ko: '콧노래를 부를 수 있을 만큼 느긋하게 걸어 보세요.',

@@ -16,7 +16,7 @@ export const SETTLING_POOLS: readonly CuePool[] = [
         en: 'Before you walk, be still for a while somewhere safe.',
       },
       'settling-stand-03': {
-        ko: '안전한 곳에 서서, 어깨의 힘부터 풀어 보세요.',
+        ko: '안전한 곳에 서서, 어깨 힘부터 빼 보세요.',
         en: 'Stand somewhere safe, and begin by softening your shoulders.',
       },
       'settling-stand-04': {
@@ -25,11 +25,11 @@ export const SETTLING_POOLS: readonly CuePool[] = [
       },
       'settling-stand-05': {
         ko: '안전한 곳에 서서, 바쁜 마음을 잠시 내려놓으세요.',
-        en: 'Stand in a safe spot and set your busy day down for now.',
+        en: 'Stand in a safe spot and let your busy mind rest a while.',
       },
       'settling-stand-06': {
-        ko: '안전한 자리를 찾아, 등을 부드럽게 펴고 서 보세요.',
-        en: 'Find a safe place and stand gently tall.',
+        ko: '먼저 안전한 자리에서, 등을 부드럽게 펴고 서 보세요.',
+        en: 'First, stand somewhere safe and gently straighten your back.',
       },
     },
   },
@@ -80,8 +80,8 @@ export const SETTLING_POOLS: readonly CuePool[] = [
         en: 'Feel the weight in your soles, and now begin to walk.',
       },
       'settling-soles-03': {
-        ko: '발바닥을 받쳐 주는 땅을 믿고, 이제 걸어 보세요.',
-        en: 'Trust the ground beneath your soles, and now start to walk.',
+        ko: '한쪽 발바닥으로 무게를 옮기며, 이제 걸어 보세요.',
+        en: 'Shift your weight onto the sole of one foot, and now start to walk.',
       },
       'settling-soles-04': {
         ko: '발바닥으로 땅을 지그시 눌러 보고, 이제 걸어 볼까요?',
@@ -92,8 +92,8 @@ export const SETTLING_POOLS: readonly CuePool[] = [
         en: 'Feel every part of your soles, and now set off on your walk.',
       },
       'settling-soles-06': {
-        ko: '발바닥에 마음을 모으고, 이제 편안히 걸어 나가세요.',
-        en: 'Gather your attention in your soles, and now walk at your ease.',
+        ko: '발바닥에 마음을 모으고, 이제 편안히 걸어가 보세요.',
+        en: 'Bring your attention to your soles, and now walk at an easy pace.',
       },
     },
   },

@@ -15,8 +15,8 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'Listen for a sound that comes from far away.',
       },
       'sound-sight-guide-03': {
-        ko: '내 발소리가 어떻게 들리는지 들어 보세요.',
-        en: 'Hear what your own footsteps sound like.',
+        ko: '지금 내 발소리는 어떻게 들리나요?',
+        en: 'What do your own footsteps sound like just now?',
       },
       'sound-sight-guide-04': {
         ko: '소리에 이름을 붙이지 말고, 그냥 들어 보세요.',
@@ -35,23 +35,23 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'What can you hear behind you?',
       },
       'sound-sight-guide-08': {
-        ko: '높은 소리와 낮은 소리를 가려 들어 보세요.',
+        ko: '높은 소리와 낮은 소리를 구분해 보세요.',
         en: 'Pick out the high sounds from the low ones.',
       },
       'sound-sight-guide-09': {
-        ko: '끊이지 않고 이어지는 소리가 있는지 들어 보세요.',
-        en: 'Listen for a sound that goes on without a break.',
+        ko: '끊이지 않고 이어지는 소리도 있나요?',
+        en: 'Is there a sound that goes on without a break?',
       },
       'sound-sight-guide-10': {
-        ko: '반가운 소리도 거슬리는 소리도 똑같이 맞아 주세요.',
+        ko: '반가운 소리도 거슬리는 소리도 똑같이 맞이해 주세요.',
         en: 'Give pleasant and grating sounds the same welcome.',
       },
       'sound-sight-guide-11': {
-        ko: '찾아 나서지 않아도 소리는 저절로 귀에 와 닿아요.',
-        en: 'You needn’t go after sounds; they reach your ears by themselves.',
+        ko: '찾아 나서지 않아도, 소리는 저절로 들려와요.',
+        en: 'There’s no need to search for sounds, as they come to you.',
       },
       'sound-sight-guide-12': {
-        ko: '들리는 모든 소리를 하나의 음악처럼 들어 보세요.',
+        ko: '주변의 모든 소리를 음악처럼 감상해 보세요.',
         en: 'Hear all the sounds together, like a piece of music.',
       },
       'sound-sight-guide-13': {
@@ -67,11 +67,11 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'Look for straight lines and curves in front of you.',
       },
       'sound-sight-guide-16': {
-        ko: '눈에 힘을 빼고, 보이는 것을 그대로 받아들여 보세요.',
-        en: 'Relax your eyes and take in whatever is there to see.',
+        ko: '눈에서 힘을 빼고, 부드러운 시선으로 앞을 바라보세요.',
+        en: 'Relax your eyes and look ahead with a soft gaze.',
       },
       'sound-sight-guide-17': {
-        ko: '걸을수록 앞의 풍경이 다가오는 것을 지켜보세요.',
+        ko: '걸을 때마다 조금씩 다가오는 풍경을 지켜보세요.',
         en: 'Watch the view come toward you as you walk.',
       },
       'sound-sight-guide-18': {
@@ -83,16 +83,16 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'Notice which things look smooth and which look rough.',
       },
       'sound-sight-guide-20': {
-        ko: '같은 색 안에서도 짙고 옅은 차이를 찾아보세요.',
-        en: 'Look for deeper and paler shades within the same colour.',
+        ko: '같은 색이라도, 어디가 짙고 어디가 옅은가요?',
+        en: 'Within a single colour, where is it deeper and where paler?',
       },
       'sound-sight-guide-21': {
-        ko: '들리는 소리가 어디에서 오는지 눈으로 찾아보세요.',
-        en: 'Let your eyes find where a sound is coming from.',
+        ko: '앞쪽에서 소리가 나면, 그곳에 잠깐 눈길을 주세요.',
+        en: 'When you hear a sound ahead, glance at where it comes from.',
       },
       'sound-sight-guide-22': {
         ko: '눈과 귀를 함께 열어 두고 걸어 보세요.',
-        en: 'Walk with your eyes and ears open together.',
+        en: 'Keep both your eyes and your ears open as you walk.',
       },
     },
   },
@@ -110,24 +110,24 @@ export const SOUND_SIGHT_POOLS: readonly CuePool[] = [
         en: 'If the story in your head has run on, listen to the sounds outside.',
       },
       'sound-sight-return-03': {
-        ko: '다음에 들리는 소리를 돌아오라는 종소리로 삼아 보세요.',
+        ko: '들려오는 소리를 종소리 삼아, 마음을 다시 불러오세요.',
         en: 'Let the next sound be a bell that calls you back.',
       },
       'sound-sight-return-04': {
-        ko: '생각도 소리처럼 왔다가 가도록 두세요.',
-        en: 'Let thoughts come and go, the way sounds do.',
+        ko: '생각은 지나가게 두고, 다시 소리에 귀 기울여 보세요.',
+        en: 'Let your thoughts pass, and listen again to the sounds around you.',
       },
       'sound-sight-return-05': {
         ko: '잠시 멍해졌다면, 눈앞의 풍경을 새롭게 바라보세요.',
         en: 'If you drifted off for a moment, see the view ahead afresh.',
       },
       'sound-sight-return-06': {
-        ko: '머릿속 장면에서 나와, 눈앞에 보이는 색을 만나 보세요.',
-        en: 'Step out of the scene in your head and see the colours before you.',
+        ko: '머릿속 장면은 내려놓고, 눈앞의 색을 다시 살펴보세요.',
+        en: 'Set aside the scene in your head and see the colours before you.',
       },
       'sound-sight-return-07': {
-        ko: '마음이 먼 곳에 있었다면, 소리와 풍경 곁으로 데려오세요.',
-        en: 'If your mind was far away, bring it back to sounds and sights.',
+        ko: '멀리 가 있던 마음을 이곳의 소리와 풍경으로 데려오세요.',
+        en: 'Bring your mind back from far away to the sights and sounds here.',
       },
     },
   },

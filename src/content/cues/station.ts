@@ -12,7 +12,7 @@ export const STATION_POOLS: readonly CuePool[] = [
         en: 'Stop for a while in a safe spot, and look around.',
       },
       'station-stop-02': {
-        ko: '안전한 자리에 멈춰, 가장 먼 곳을 바라보세요.',
+        ko: '잠시 안전한 자리에 멈춰 서서, 가장 먼 곳을 바라보세요.',
         en: 'Stop somewhere safe and look as far as you can see.',
       },
       'station-stop-03': {
@@ -20,27 +20,27 @@ export const STATION_POOLS: readonly CuePool[] = [
         en: 'Stop in a safe place and look back the way you came.',
       },
       'station-stop-04': {
-        ko: '안전한 자리에 멈춰, 머리 위를 천천히 올려다보세요.',
-        en: 'Stop somewhere safe and slowly look up above you.',
+        ko: '안전한 자리에 멈춰 선 뒤, 천천히 위를 올려다보세요.',
+        en: 'Stop somewhere safe and slowly look up.',
       },
       'station-stop-05': {
-        ko: '안전한 곳에 멈춰, 가까운 것 하나를 오래 바라보세요.',
-        en: 'Stop in a safe spot and take a long look at something near.',
+        ko: '안전한 곳에 멈춰 서서, 가까운 것 하나를 오래 바라보세요.',
+        en: 'Stop in a safe spot and take a long look at something nearby.',
       },
       'station-stop-06': {
-        ko: '안전한 곳에 멈춰, 무엇이 움직이는지 지켜보세요.',
-        en: 'Stop somewhere safe and watch what goes on moving.',
+        ko: '잠깐 안전한 곳에 멈춰 서서, 무엇이 움직이는지 지켜보세요.',
+        en: 'Stop somewhere safe and watch what is moving around you.',
       },
       'station-stop-07': {
-        ko: '안전한 자리에 멈춰 서서, 이곳의 색을 하나씩 보세요.',
+        ko: '안전한 자리에 멈춰 서서, 이곳의 색을 하나씩 찾아보세요.',
         en: 'Stop in a safe place and look at each colour here in turn.',
       },
       'station-stop-08': {
-        ko: '안전한 곳에 멈춰, 이 풍경을 그림처럼 감상해 보세요.',
+        ko: '이제 안전한 곳에 멈춰 서서, 풍경을 그림처럼 감상해 볼까요?',
         en: 'Stop somewhere safe and take in the view like a painting.',
       },
       'station-stop-09': {
-        ko: '안전한 자리에 멈춰, 발 주변의 땅을 들여다보세요.',
+        ko: '안전한 자리에 멈춰 선 다음, 발밑의 땅을 들여다보세요.',
         en: 'Stop in a safe spot and look closely at the ground by your feet.',
       },
     },
@@ -64,7 +64,7 @@ export const STATION_POOLS: readonly CuePool[] = [
         en: 'Take a steady breath, and start walking again.',
       },
       'station-walk-04': {
-        ko: '멈춰 있던 고요함을 간직한 채, 다시 걸어 보세요.',
+        ko: '지금의 고요함을 간직한 채, 다시 걸어 보세요.',
         en: 'Carry this stillness with you as you walk on.',
       },
       'station-walk-05': {

@@ -18,6 +18,10 @@ describe('the Korean text', () => {
     expect(findMatches(texts, /요,/)).toEqual([]);
   });
 
+  test('has no comma after 멈춰, where the pause makes it an informal imperative', () => {
+    expect(findMatches(texts, /멈춰,/)).toEqual([]);
+  });
+
   test('ends in the polite 해요 register', () => {
     expect(findMismatches(texts, /요[.?]$/)).toEqual([]);
   });
