@@ -48,9 +48,13 @@ export function SensorSearchStep({ onSelect, onSearchAgain }: SensorSearchStepPr
           onPress={() => void permissions.openSystemSettings('bluetooth')}
         />
       )}
-      {search.status !== 'searching' && (
-        <Button variant="outlined" label={t('searchAgain')} onPress={onSearchAgain} />
-      )}
+      {/* Disabled instead of hidden, so that the rows do not move when the search ends. */}
+      <Button
+        variant="outlined"
+        label={t('searchAgain')}
+        disabled={search.status === 'searching'}
+        onPress={onSearchAgain}
+      />
     </PairingCard>
   );
 }
