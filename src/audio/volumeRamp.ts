@@ -8,17 +8,17 @@ export interface VolumeRamp {
   rampTo(targetLevel: number, durationMs: number): void;
 }
 
-/** The level is derived from the clock, so a ramp ends exactly on its target after missed steps. */
+/** The level is derived from the clock, so a ramp ends exactly on its target after late steps. */
 export function createVolumeRamp(
   clock: Clock,
   initialLevel: number,
   onChange: () => void,
 ): VolumeRamp {
   let level = initialLevel;
-  let cancelSteps: CancelTimer | undefined;
+  let cancelNextStep: CancelTimer | undefined;
 
   function rampTo(targetLevel: number, durationMs: number): void {
-    cancelSteps?.();
+    cancelNextStep?.();
     const startLevel = level;
     const startMs = clock.getMonotonicMs();
     const rampMs = targetLevel === level ? 0 : durationMs;
@@ -26,16 +26,16 @@ export function createVolumeRamp(
     function applyStep(): void {
       const elapsedMs = clock.getMonotonicMs() - startMs;
       if (elapsedMs >= rampMs) {
-        cancelSteps?.();
         level = targetLevel;
       } else {
         level = startLevel + ((targetLevel - startLevel) * elapsedMs) / rampMs;
+        // An interval may skip periods, which would leave the loop ducked after its cue.
+        cancelNextStep = clock.startTimeout(STEP_MS, applyStep);
       }
       onChange();
     }
 
-    if (rampMs === 0) applyStep();
-    else cancelSteps = clock.startInterval(STEP_MS, applyStep);
+    applyStep();
   }
 
   return { getLevel: () => level, rampTo };

@@ -44,6 +44,15 @@ describe('with no tick for 4 min', () => {
     expect(Math.min(...getIntervals(laterTimes))).toBeGreaterThan(10 * SECOND);
   });
 
+  test('a background sound that was ducked returns to full volume', async () => {
+    const phone = await startWalk({ settings: { backgroundSound: 'rain' } });
+    await phone.services.clock.advanceBy(3 * SECOND);
+    phone.services.clock.suspendTicks(4 * MINUTE);
+    await phone.services.clock.advanceBy(10 * SECOND);
+
+    expect(phone.services.audioOutput.getPlayingLoops()).toEqual([{ sound: 'rain', volume: 1 }]);
+  });
+
   test('a kill loses at most 5 s of the samples that still arrive', async () => {
     const kill = { atMs: 8 * MINUTE, type: 'kill', durationMs: 3 * HOUR };
     const heartSamples = createHeartSamples(90, 0, 8 * MINUTE);
