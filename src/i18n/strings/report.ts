@@ -18,7 +18,7 @@ const en = {
   },
   veryShort: {
     title: 'A short walk',
-    message: 'A few mindful steps are a walk too.',
+    message: 'Even a moment of attention is worth taking.',
   },
   route: {
     description: 'Your route, {{value}} {{unit}}, coloured by phase',
@@ -95,7 +95,7 @@ const ko: typeof en = {
   title: '걷기 기록',
   totalTime: '걸은 시간',
   steps: '걸음',
-  stepsUnavailable: '걸음 수 없음',
+  stepsUnavailable: '걸음 측정 안 됨',
   distance: '거리',
   duration: {
     hours_one: '{{count}}시간',
@@ -111,7 +111,7 @@ const ko: typeof en = {
   },
   veryShort: {
     title: '짧은 걷기였어요',
-    message: '마음을 담은 몇 걸음으로도 충분해요.',
+    message: '잠깐 마음을 기울인 것으로도 충분해요.',
   },
   route: {
     description: '단계별 색으로 그린 경로, {{value}} {{unit}}',

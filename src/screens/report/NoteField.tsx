@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontSize: typography.en.body.fontSize,
     textAlignVertical: 'top',
+    // The field's border shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   counter: { alignSelf: 'flex-end', paddingHorizontal: 14, paddingBottom: space.sm },

@@ -20,7 +20,7 @@ export function PhaseTimes({ phaseTimes }: { phaseTimes: PhaseTime[] }) {
         {phaseTimes.map(({ phase, durationMs }) => (
           <View
             key={phase}
-            style={[styles.swatch, { flexGrow: durationMs, backgroundColor: phaseColors[phase] }]}
+            style={[styles.swatch, { flex: durationMs, backgroundColor: phaseColors[phase] }]}
           />
         ))}
       </View>
@@ -45,7 +45,7 @@ export function PhaseTimes({ phaseTimes }: { phaseTimes: PhaseTime[] }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, marginBottom: space.sm },
-  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.full },
+  swatch: { minWidth: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.full },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 5 },
   name: { flex: 1 },
   duration: { fontVariant: ['tabular-nums'] },

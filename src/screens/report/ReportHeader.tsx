@@ -14,6 +14,7 @@ import { colors, sizes, space } from '../../theme/tokens';
 
 /** The scroll offsets between which the top bar's background fades in. */
 const BAR_FADE_OFFSETS = [0, 48];
+const NO_BREAK_SPACE = '\u00A0';
 
 export function ReportHeader({ walk }: { walk: Walk }) {
   const { t } = useTranslation('report');
@@ -22,15 +23,17 @@ export function ReportHeader({ walk }: { walk: Walk }) {
   const currentDate = getLocalDate(clock.getEpochMs(), clock.getUtcOffsetMinutes());
   const isThisYear = startDate.getUTCFullYear() === currentDate.getUTCFullYear();
   const day = formatLocalDate(startDate, isThisYear ? 'day' : 'dayWithYear');
+  // With large text, the line wraps before the time instead of inside it.
+  const time = formatLocalDate(startDate, 'time').replace(/ /g, NO_BREAK_SPACE);
 
   return (
     <LandscapeHeader scene="closing">
       <View style={styles.dateLine}>
         <AppText variant="overline" color="overline" isCentered style={styles.date}>
-          {`${day} · ${formatLocalDate(startDate, 'time')}`}
+          {`${day} · ${time}`}
         </AppText>
       </View>
-      <AppText variant="title" role="heading" isCentered>
+      <AppText variant="title" role="heading" isCentered style={styles.title}>
         {t('title')}
       </AppText>
     </LandscapeHeader>
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.gutter,
   },
+  title: { marginBottom: space.sm },
   date: { letterSpacing: 1.4 },
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   barBackground: {

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { formatDistance } from '../../i18n/formats';
@@ -11,6 +11,9 @@ import { createPolylinePath, type Point } from './polyline';
 import { ROUTE_FRAME, type RouteGeometry } from './routeGeometry';
 
 const GRID_SPACING = 18;
+/** More marks than this at full size would cover the line. */
+const MAX_FULL_SIZE_STATION_COUNT = 4;
+const SMALL_STATION_SCALE = 0.6;
 const LEGEND_MARK_SIZE = 16;
 const LEGEND_MARK_CENTER = { x: LEGEND_MARK_SIZE / 2, y: LEGEND_MARK_SIZE / 2 };
 const LINE_STYLE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
@@ -18,19 +21,14 @@ const LINE_STYLE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'roun
 type MarkKind = 'start' | 'station' | 'end';
 
 /** The end fits inside the start's ring, so both show when a walk ends where it began. */
-function Mark({ kind, point }: { kind: MarkKind; point: Point }) {
+function Mark({ kind, point, scale = 1 }: { kind: MarkKind; point: Point; scale?: number }) {
   const color = kind === 'station' ? phaseColors.station : colors.text;
-  const center = { cx: point.x, cy: point.y };
   return (
-    <>
-      {kind !== 'end' && (
-        <Circle {...center} r={6.5} fill={colors.panel} stroke={color} strokeWidth={1.8} />
-      )}
-      {kind === 'station' && <Circle {...center} r={2.2} fill={color} />}
-      {kind === 'end' && (
-        <Circle {...center} r={4.8} fill={color} stroke={colors.panel} strokeWidth={1.2} />
-      )}
-    </>
+    <G transform={`translate(${point.x} ${point.y}) scale(${scale})`}>
+      {kind !== 'end' && <Circle r={6.5} fill={colors.panel} stroke={color} strokeWidth={1.8} />}
+      {kind === 'station' && <Circle r={2.2} fill={color} />}
+      {kind === 'end' && <Circle r={4.8} fill={color} stroke={colors.panel} strokeWidth={1.2} />}
+    </G>
   );
 }
 
@@ -52,6 +50,7 @@ export function RouteMap({ route, distanceM }: { route: RouteGeometry; distanceM
   const gridId = useId();
   const { parts, start, end, stations } = route;
   const { width, height } = ROUTE_FRAME;
+  const stationScale = stations.length > MAX_FULL_SIZE_STATION_COUNT ? SMALL_STATION_SCALE : 1;
 
   return (
     <View
@@ -74,7 +73,7 @@ export function RouteMap({ route, distanceM }: { route: RouteGeometry; distanceM
                 cy={GRID_SPACING / 2}
                 r={0.9}
                 fill={colors.text}
-                fillOpacity={0.13}
+                fillOpacity={0.16}
               />
             </Pattern>
           </Defs>
@@ -96,7 +95,7 @@ export function RouteMap({ route, distanceM }: { route: RouteGeometry; distanceM
             />
           ))}
           {stations.map((point, index) => (
-            <Mark key={index} kind="station" point={point} />
+            <Mark key={index} kind="station" point={point} scale={stationScale} />
           ))}
           <Mark kind="start" point={start} />
           <Mark kind="end" point={end} />

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { layoutStyles } from '../../components/layoutStyles';
 import { useScreenInsets } from '../../components/useScreenInsets';
@@ -15,8 +15,11 @@ import { WalkSummary } from './WalkSummary';
 
 export function WalkReport({ record }: { record: WalkRecord }) {
   const insets = useScreenInsets();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y),
+  );
   const layout = useRef({ viewportHeight: 0, noteBottomY: 0, isNoteFocused: false });
   useNotificationPrompt();
 
@@ -24,8 +27,9 @@ export function WalkReport({ record }: { record: WalkRecord }) {
   function updateLayout(changes: Partial<typeof layout.current>): void {
     const { viewportHeight, noteBottomY, isNoteFocused } = Object.assign(layout.current, changes);
     const minOffset = noteBottomY - viewportHeight;
-    if (isNoteFocused && scrollOffset.get() < minOffset)
+    if (isNoteFocused && scrollOffset.get() < minOffset) {
       scrollRef.current?.scrollTo({ y: minOffset });
+    }
   }
 
   function handleNoteLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -42,6 +46,7 @@ export function WalkReport({ record }: { record: WalkRecord }) {
         indicatorStyle="white"
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
         onLayout={({ nativeEvent }) => updateLayout({ viewportHeight: nativeEvent.layout.height })}
         contentContainerStyle={{ paddingBottom: insets.bottom + space.md }}
       >
