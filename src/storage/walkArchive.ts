@@ -59,6 +59,7 @@ export function createWalkArchive(
   const pendingWalks = new Map<string, PendingWalk>();
   const pendingFields = new Map<string, Partial<Walk>>();
   const failedWalkIds = new Set<string>();
+  const queuedCheckpoints = new Set<WalkDraft>();
   // One queue for reads and writes, so that a read finds each change in memory or in the database.
   const enqueue = createTaskQueue();
   let cancelRetry: CancelTimer | null = null;
@@ -102,6 +103,16 @@ export function createWalkArchive(
   async function flushWalk(id: string): Promise<void> {
     const onStored = await enqueue(() => writePendingChanges(id));
     await onStored?.();
+  }
+
+  /** A queued checkpoint reads the draft when it runs, so slow storage needs no second one. */
+  async function saveCheckpoint(draft: WalkDraft): Promise<void> {
+    if (queuedCheckpoints.has(draft)) return;
+    queuedCheckpoints.add(draft);
+    await enqueue(() => {
+      queuedCheckpoints.delete(draft);
+      return repository.saveDraft(draft);
+    }).catch(() => {});
   }
 
   async function retryWrites(): Promise<boolean> {
@@ -153,7 +164,7 @@ export function createWalkArchive(
 
   return {
     store,
-    saveCheckpoint: (draft) => enqueue(() => repository.saveDraft(draft)).catch(() => {}),
+    saveCheckpoint,
     saveEndedWalk(draft, onStored) {
       pendingWalks.set(draft.record.walk.id, { draft, onStored });
       return flushWalk(draft.record.walk.id);

@@ -159,3 +159,15 @@ test('Delete all removes every walk and resets the settings', async () => {
   expect(countRows(phone, 'Walk')).toBe(0);
   expect(phone.application.settings.getSettings().hrUpper).toBe(120);
 });
+
+test('checkpoints that wait for the database share one transaction', async () => {
+  const { application, services } = await launchPhone();
+  application.walkController.startWalk(10, 'normal');
+  await services.clock.advanceBy(SECOND);
+  const [draft] = await application.walkArchive.loadUnfinishedDrafts();
+  services.database.transactionCount = 0;
+
+  await Promise.all([1, 2, 3].map(() => application.walkArchive.saveCheckpoint(draft)));
+
+  expect(services.database.transactionCount).toBe(1);
+});
