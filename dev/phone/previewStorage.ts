@@ -13,11 +13,21 @@ import { addWriteFaults } from '../../test/fakes/faultyDatabase';
 import type { ConditionStore } from '../conditions';
 import { createSampleHistory } from '../sampleData/sampleHistory';
 import type { Setup } from '../urlParameters';
+import { createDatabaseActivity } from './databaseActivity';
 
-const DATABASE_NAME = 'osol-preview.db';
+interface PreviewStorage extends Pick<Services, 'keyValueStore' | 'openDatabase'> {
+  waitUntilDatabaseIdle(): Promise<void>;
+}
+
+async function openDatabase(): Promise<Database> {
+  const database = await openDatabaseAsync('osol-preview.db');
+  // SQLite in a browser has no shared memory, so its WAL mode needs an exclusive lock.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return database;
+}
 
 async function replaceHistory(records: readonly WalkRecord[]): Promise<void> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+  const database = await openDatabase();
   const repository = await openWalkRepository(database);
   await repository.deleteAllWalks();
   for (const record of records) await repository.saveDraft(createWalkDraft(record));
@@ -39,9 +49,8 @@ export async function applySetup(
 }
 
 /** Real SQLite and async-storage, which fail as the `storage` condition says. */
-export function createPreviewStorage(
-  conditionStore: ConditionStore,
-): Pick<Services, 'keyValueStore' | 'openDatabase'> {
+export function createPreviewStorage(conditionStore: ConditionStore): PreviewStorage {
+  const activity = createDatabaseActivity();
   const getCondition = () => conditionStore.getState().storage;
 
   function waitForConditionChange(): Promise<void> {
@@ -69,9 +78,10 @@ export function createPreviewStorage(
       if (getCondition() === 'failsToOpen') {
         throw new Error('SQLITE_CANTOPEN: unable to open database');
       }
-      const database = await openDatabaseAsync(DATABASE_NAME);
+      const database = activity.trackDatabase(await openDatabase());
       return addReadFaults(addWriteFaults(database, () => getCondition() === 'full'));
     },
+    waitUntilDatabaseIdle: activity.waitUntilIdle,
     keyValueStore: {
       getItem: (key) => AsyncStorage.getItem(key),
       async setItem(key, value) {

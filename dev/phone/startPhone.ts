@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from '../../src/screens/root/createRoot';
 import type { Conditions, ConditionStore } from '../conditions';
 import type { Setup } from '../urlParameters';
+import { createFontScaleSetter } from './fontScale';
 import { createPreviewServices, type PreviewServices } from './previewServices';
 import { applySetup } from './previewStorage';
 
@@ -12,6 +13,7 @@ declare global {
     phone?: {
       services: PreviewServices;
       setConditions(conditions: Partial<Conditions>): void;
+      setFontScale(fontScale: number): void;
     };
   }
 }
@@ -22,6 +24,7 @@ export async function startPhone(conditionStore: ConditionStore, setup: Setup): 
   window.phone = {
     services,
     setConditions: (conditions) => void conditionStore.setState(conditions),
+    setFontScale: createFontScaleSetter(),
   };
   document.documentElement.lang = services.languageTag;
   registerRootComponent(createRoot(services));

@@ -3,6 +3,8 @@ import { CLOSING_MS } from '../../src/walk/phasePlan';
 import { expect, test } from './support/fixtures';
 import { holdToPause, startWalk } from './support/steps';
 
+const CHECKPOINT_PERIOD_MS = 5 * SECOND_MS;
+
 test.beforeEach(async ({ app }) => {
   await app.launch();
   await startWalk(app);
@@ -48,7 +50,7 @@ test('a walk reopens on Pause after a reload, and continues', async ({ app, page
   await app.reload();
   await app.expectText('walk:pause.reasons.relaunch');
   await app.pressButton('walk:pause.resume');
-  await app.advanceClock(10 * MINUTE_MS);
+  await app.advanceClock(6 * MINUTE_MS + CHECKPOINT_PERIOD_MS);
 
   await expect(app.getText('10:00').first()).toBeVisible();
   await expect(page.locator('body')).toContainText(/1\s*Pause/);

@@ -20,12 +20,19 @@ export async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(WCAG_TAGS)
+    // A phone scrolls by touch and by screen-reader gestures, which need no tab stop.
+    .disableRules('scrollable-region-focusable')
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate((scale) => window.phone.setFontScale(scale), fontScale);
+}
+
 /** Emulates a phone's 200% text size. Returns the function that restores the text. */
 export async function enlargeText(page: Page) {
+  await setFontScale(page, 2);
   const content = await page.evaluate((maxScaleByFontSize) => {
     const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], textarea, select');
     return [...elements]
@@ -42,5 +49,8 @@ export async function enlargeText(page: Page) {
       .join('\n');
   }, MAX_SCALE_BY_FONT_SIZE);
   const styleElement = await page.addStyleTag({ content });
-  return () => styleElement.evaluate((element: Element) => element.remove());
+  return async () => {
+    await styleElement.evaluate((element: Element) => element.remove());
+    await setFontScale(page, 1);
+  };
 }

@@ -45,14 +45,20 @@ export class AppDriver {
 
   async launch(path = '/', parameters: UrlParameters = {}) {
     const query = { ...DEFAULT_PARAMETERS, language: this.language, ...parameters };
+    await this.waitForDatabase();
     await this.page.goto(`${path}?${new URLSearchParams(query)}`);
     await this.waitForLaunch();
   }
 
-  /** Like a kill and relaunch: stored data and conditions remain. */
+  /** Like a kill between two writes, and a relaunch: stored data and conditions remain. */
   async reload() {
+    await this.waitForDatabase();
     await this.page.reload();
     await this.waitForLaunch();
+  }
+
+  private waitForDatabase() {
+    return this.page.evaluate(() => window.phone?.services.waitUntilDatabaseIdle());
   }
 
   private async waitForLaunch() {

@@ -18,10 +18,11 @@ export async function recordPlayback(page: Page) {
       const name = decodeURIComponent(this.src).match(/([\w-]+)(\.\w+)?\.m4a/)[1];
       const entry = { name, playedSeconds: 0, hasEnded: false };
       entries.push(entry);
+      // expo-audio releases a finished clip before its `ended` event.
       this.addEventListener('timeupdate', () => {
         entry.playedSeconds = Math.max(entry.playedSeconds, this.currentTime);
+        entry.hasEnded ||= this.ended;
       });
-      this.addEventListener('ended', () => (entry.hasEnded = true));
       return play.call(this);
     };
   });

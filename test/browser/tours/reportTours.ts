@@ -48,16 +48,16 @@ export const REPORT_TOURS: Record<string, Tour> = {
     await app.expectText('report:notFound.title');
     await visitState('report-not-found');
 
+    await app.launch('/', { health: 'blocked' });
+    await completeShortWalk(app);
+    await app.expectText('common:toasts.healthPermissionRefused');
+    await visitState('report-health-refused');
+
     await app.launch('/', { healthStore: 'fails' });
     await completeShortWalk(app);
     await app.expectText('common:toasts.healthWriteFailed');
     await app.getControl('button', 'report:deleteWalk').scrollIntoViewIfNeeded();
     await visitState('report-health-failed');
-
-    await app.launch('/', { healthStore: 'works', health: 'blocked' });
-    await completeShortWalk(app);
-    await app.expectText('common:toasts.healthPermissionRefused');
-    await visitState('report-health-refused');
   },
 
   async 'report-not-saved'(app, visitState) {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import {
   STAND_IN_CONNECTION_MS,
   STAND_IN_SEARCH_MS,
@@ -50,6 +52,10 @@ export const SETTINGS_TOURS: Record<string, Tour> = {
       await visitState(`information-${pageName}`, { capturesAllPages: true });
       await app.pressButton('common:back');
     }
+    await app.pressButton('information:licences.title');
+    await app.page.getByRole('button', { name: /^Montserrat/ }).click();
+    await expect(app.page.getByRole('dialog').getByRole('heading')).toBeInViewport();
+    await visitState('information-licence-sheet');
   },
 
   async voice(app, visitState) {
