@@ -26,13 +26,8 @@ export function createAudioInterruptions({
     },
 
     subscribeToHeadphoneDisconnect(onDisconnect) {
-      const subscriptions = [
-        runtime.addListener('onHeadphoneDisconnect', onDisconnect),
-        // Android keeps the process of an app that is swiped away during a walk. The user has
-        // stopped listening in both cases, so both pause the walk.
-        runtime.addListener('onTaskRemoved', onDisconnect),
-      ];
-      return () => subscriptions.forEach((subscription) => subscription.remove());
+      const subscription = runtime.addListener('onHeadphoneDisconnect', onDisconnect);
+      return () => subscription.remove();
     },
   };
 }

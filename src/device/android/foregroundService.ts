@@ -40,7 +40,7 @@ export function createForegroundService({
       startService();
       subscriptions = [
         clock.startInterval(WAKE_LOCK_RENEWAL_MS, () => runtime.renewWakeLock()),
-        // Also restores the service after task removal, and applies a newly granted permission.
+        // Also applies a permission that was granted during the walk.
         appLifecycle.subscribe((isForeground) => {
           if (isForeground) startService();
         }),

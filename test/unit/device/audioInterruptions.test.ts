@@ -32,14 +32,11 @@ it('stops polling for calls when unsubscribed', () => {
   expect(clock.getTimerCount()).toBe(0);
 });
 
-it.each(['onHeadphoneDisconnect', 'onTaskRemoved'])(
-  'reports %s until unsubscribed',
-  (eventName) => {
-    const { interruptions, emitters, listener } = createFixture();
-    const unsubscribe = interruptions.subscribeToHeadphoneDisconnect(listener);
-    emitters[eventName].emit();
-    unsubscribe();
-    emitters[eventName].emit();
-    expect(listener).toHaveBeenCalledTimes(1);
-  },
-);
+it('reports a headphone disconnect until unsubscribed', () => {
+  const { interruptions, emitters, listener } = createFixture();
+  const unsubscribe = interruptions.subscribeToHeadphoneDisconnect(listener);
+  emitters.onHeadphoneDisconnect.emit();
+  unsubscribe();
+  emitters.onHeadphoneDisconnect.emit();
+  expect(listener).toHaveBeenCalledTimes(1);
+});

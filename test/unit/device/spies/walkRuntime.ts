@@ -3,7 +3,6 @@ import { createEmitter } from '../../../fakes/emitter';
 function createEvents() {
   const emitters = {
     onHeadphoneDisconnect: createEmitter(),
-    onTaskRemoved: createEmitter(),
     onTimer: createEmitter(),
   };
   return {
@@ -45,12 +44,7 @@ export function createAndroidRuntimeSpy({ clock, appLifecycle }) {
     getStepCount: () => state.stepCount,
     stopStepSensor: () => void (state.stepCount = null),
   };
-  function removeTask() {
-    appLifecycle.setForeground(false);
-    emitters.onTaskRemoved.emit();
-    state.notice = null;
-  }
-  return { runtime, state, emitters, removeTask };
+  return { runtime, state, emitters };
 }
 
 /** Follows WalkRuntimeModule.swift and BackgroundTasks.swift. */
