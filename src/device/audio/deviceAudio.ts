@@ -22,6 +22,7 @@ export function createDeviceAudio(
       clipAssets: CLIP_ASSETS,
       soundAssets: SOUND_ASSETS,
       backgroundTasks: platform === 'ios' ? walkRuntime : undefined,
+      isCallActive: platform === 'android' ? () => walkRuntime.isCallActive() : undefined,
     }),
     haptics: createHaptics({
       library: ExpoHaptics,

@@ -15,10 +15,17 @@ export interface ExpoAudioOutputDependencies {
   soundAssets: Readonly<Record<LoopSound, number>>;
   /** Given on iOS only, where it turns on the silent loop. */
   backgroundTasks?: BackgroundTasks;
+  /** Given on Android only, where it turns on the handling of calls and lost audio focus. */
+  isCallActive?: () => boolean;
 }
 
 interface SessionState {
   isDucking: boolean;
+  /**
+   * Another app took audio focus during the last cue. expo-audio cannot abandon focus until Android
+   * returns it, and no event reports that, so the deactivation is repeated on each tick.
+   */
+  hasLostFocus: boolean;
   players: Set<Player>;
 }
 
@@ -32,8 +39,8 @@ interface SessionState {
  * a queue, so a pause or an end in the middle of a change is applied right after that change.
  */
 export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies): AudioOutput {
-  const { library, clipAssets, soundAssets, backgroundTasks } = dependencies;
-  const modeController = createSessionModeController(library);
+  const { library, clipAssets, soundAssets, backgroundTasks, isCallActive } = dependencies;
+  const modeController = createSessionModeController(library, isCallActive);
   const keepAlive =
     backgroundTasks &&
     createIosKeepAlive(backgroundTasks, () => createLoopPlayer(library, soundAssets.silence, 1));
@@ -69,8 +76,15 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
     return changeQueue;
   }
 
+  function shouldAbandonFocus(): boolean {
+    const states = [...sessions];
+    const isIdle = states.every(({ isDucking, players }) => !isDucking && players.size === 0);
+    return isIdle && states.some(({ hasLostFocus }) => hasLostFocus);
+  }
+
   function recoverPlayback(): void {
     if (pendingChangeCount > 0) return;
+    if (shouldAbandonFocus()) modeController.invalidateMode();
     // A failed change to `duckOthers` is not retried, since that would cut the cue.
     const mode = getRequiredMode();
     if (mode === 'duckOthers' || modeController.isApplied(mode)) startPlayers();
@@ -84,7 +98,7 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
   }
 
   function openSession(): AudioSession {
-    const state: SessionState = { isDucking: false, players: new Set() };
+    const state: SessionState = { isDucking: false, hasLostFocus: false, players: new Set() };
     sessions.add(state);
     void synchronizeMode();
 
@@ -94,6 +108,9 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
       return {
         ...player,
         release() {
+          if (isCallActive && state.isDucking) {
+            state.hasLostFocus ||= isCallActive() || player.isInterrupted();
+          }
           state.players.delete(player);
           player.release();
         },
@@ -107,6 +124,7 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
       recoverPlayback,
       setDucking(isDucking) {
         state.isDucking = isDucking;
+        if (isDucking) state.hasLostFocus = false;
         return synchronizeMode();
       },
       close() {

@@ -8,6 +8,8 @@ export interface Player extends LoopPlayback {
   /** Starts a clip once, and a loop whenever it is not playing. Never throws. */
   ensureStarted(): void;
   isPlaying(): boolean;
+  /** True when the player is not playing, although it has neither ended nor been released. */
+  isInterrupted(): boolean;
 }
 
 const PLAYER_OPTIONS: ExpoAudio.AudioPlayerOptions = {
@@ -18,13 +20,18 @@ const PLAYER_OPTIONS: ExpoAudio.AudioPlayerOptions = {
 };
 
 /** Every call on a released native player throws, so each method checks `isReleased`. */
-function wrapPlayer(nativePlayer: ExpoAudio.AudioPlayer, startPlayer: () => void): Player {
+function wrapPlayer(
+  nativePlayer: ExpoAudio.AudioPlayer,
+  startPlayer: () => void,
+  hasEnded = () => false,
+): Player {
   let isReleased = false;
   return {
     ensureStarted() {
       if (!isReleased) startPlayer();
     },
     isPlaying: () => !isReleased && nativePlayer.playing,
+    isInterrupted: () => !isReleased && !hasEnded() && !nativePlayer.playing,
     setVolume(volume) {
       if (!isReleased) nativePlayer.volume = volume;
     },
@@ -57,17 +64,25 @@ export function createClipPlayer(
 ): Player {
   const nativePlayer = library.createAudioPlayer(asset, PLAYER_OPTIONS);
   nativePlayer.volume = volume;
-  nativePlayer.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-    if (error) onEnd('failed');
-    else if (didJustFinish) onEnd('completed');
-  });
-
   let hasStarted = false;
-  return wrapPlayer(nativePlayer, () => {
+  let hasEnded = false;
+
+  function endClip(result: PlaybackResult): void {
+    hasEnded = true;
+    onEnd(result);
+  }
+
+  function startClip(): void {
     if (hasStarted) return;
     hasStarted = true;
-    if (!tryPlay(nativePlayer)) onEnd('failed');
+    if (!tryPlay(nativePlayer)) endClip('failed');
+  }
+
+  nativePlayer.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+    if (error) endClip('failed');
+    else if (didJustFinish) endClip('completed');
   });
+  return wrapPlayer(nativePlayer, startClip, () => hasEnded);
 }
 
 export function createLoopPlayer(library: PlayerLibrary, asset: number, volume: number): Player {

@@ -7,6 +7,8 @@ export interface SessionModeController {
   /** Calls must not overlap. Never rejects: a failed step leaves `isApplied(mode)` false. */
   applyMode(mode: SessionMode): Promise<void>;
   isApplied(mode: SessionMode): boolean;
+  /** Makes `isApplied` false until the next `applyMode`. */
+  invalidateMode(): void;
   /** False when a player would stop other apps' audio, or duck it although `mode` does not. */
   canPlayIn(mode: SessionMode): boolean;
 }
@@ -34,7 +36,10 @@ function attemptStep(runStep: () => Promise<void>): Promise<boolean> {
  * Both platforms take the same three steps. Deactivation ends ducking on iOS, and abandons audio
  * focus on Android even after a failed clip. Android ignores `play()` until the reactivation.
  */
-export function createSessionModeController(library: SessionLibrary): SessionModeController {
+export function createSessionModeController(
+  library: SessionLibrary,
+  isCallActive?: () => boolean,
+): SessionModeController {
   let appliedMode: SessionMode | null = 'inactive';
   let interruptionMode: ExpoAudio.InterruptionMode | null = null;
 
@@ -46,19 +51,31 @@ export function createSessionModeController(library: SessionLibrary): SessionMod
     return interruptionMode === mode || interruptionMode === 'mixWithOthers';
   }
 
+  async function setInterruptionMode(nextMode: ExpoAudio.InterruptionMode): Promise<boolean> {
+    if (interruptionMode === nextMode) return true;
+    // On Android, `setAudioModeAsync` also turns the speakerphone on.
+    if (isCallActive?.()) return false;
+    const isSet = await attemptStep(() =>
+      library.setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: nextMode }),
+    );
+    if (isSet) interruptionMode = nextMode;
+    return isSet;
+  }
+
   async function applyMode(mode: SessionMode): Promise<void> {
     const isDeactivated = appliedMode === 'inactive' || (await setActive(false));
 
     // An inactive session is left mixable: expo-audio reactivates it after any iOS interruption.
-    const nextInterruptionMode = mode === 'duckOthers' ? mode : 'mixWithOthers';
-    const isConfigured = await attemptStep(() =>
-      library.setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: nextInterruptionMode }),
-    );
-    if (isConfigured) interruptionMode = nextInterruptionMode;
+    const isConfigured = await setInterruptionMode(mode === 'duckOthers' ? mode : 'mixWithOthers');
 
     const isActivated = !canPlayIn(mode) || (await setActive(true));
     appliedMode = isDeactivated && isConfigured && isActivated ? mode : null;
   }
 
-  return { applyMode, canPlayIn, isApplied: (mode) => appliedMode === mode };
+  return {
+    applyMode,
+    canPlayIn,
+    isApplied: (mode) => appliedMode === mode,
+    invalidateMode: () => void (appliedMode = null),
+  };
 }

@@ -8,12 +8,13 @@ export const SETTLE_MS = 100;
 
 export function createDeviceServices(platform) {
   const services = createAudioServices();
-  const spy = createExpoAudioSpy(platform, services.clock);
+  const spy = createExpoAudioSpy(platform, services);
   const audioOutput = createExpoAudioOutput({
     library: spy.library,
     clipAssets: { [CUE.id]: ASSETS.clip },
     soundAssets: ASSETS,
     backgroundTasks: platform === 'ios' ? spy.backgroundTasks : undefined,
+    isCallActive: platform === 'android' ? services.audioInterruptions.isCallActive : undefined,
   });
   return { ...services, audioOutput, spy };
 }

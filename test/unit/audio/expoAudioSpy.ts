@@ -36,7 +36,7 @@ function createPlayerSpy(device, asset, options) {
 }
 
 /** Models the audio session of expo-audio 57's AudioModule.swift and AudioModule.kt. */
-export function createExpoAudioSpy(platform, clock) {
+export function createExpoAudioSpy(platform, { clock, audioInterruptions }) {
   const isIos = platform === 'ios';
   const spy = {
     players: [],
@@ -49,6 +49,10 @@ export function createExpoAudioSpy(platform, clock) {
     isActive: !isIos,
     /** iOS refuses to activate the session. */
     isInterrupted: false,
+    /** Android: another app holds audio focus. expo-audio then skips `abandonAudioFocusRequest`. */
+    isFocusLost: false,
+    /** Android: `setAudioModeAsync` called `setSpeakerphoneOn(true)` during a call. */
+    wasCallRoutedToSpeaker: false,
     isMusicDucked: false,
     wasMusicStopped: false,
     getPlayers: (asset) => spy.players.filter((player) => player.asset === asset),
@@ -99,6 +103,7 @@ export function createExpoAudioSpy(platform, clock) {
     async setAudioModeAsync(mode) {
       await runSessionCall(mode.interruptionMode);
       spy.modes.push(mode);
+      if (!isIos && audioInterruptions.isCallActive()) spy.wasCallRoutedToSpeaker = true;
       interruptionMode = mode.interruptionMode;
     },
     async setIsAudioActiveAsync(isActive) {
@@ -107,7 +112,7 @@ export function createExpoAudioSpy(platform, clock) {
       spy.isActive = isActive;
       if (isActive) return;
       spy.pauseAllPlayers();
-      spy.isMusicDucked = false;
+      if (!spy.isFocusLost) spy.isMusicDucked = false;
     },
   };
 
