@@ -24,7 +24,7 @@ const en = {
     },
   },
   privacy: {
-    title: 'Privacy',
+    title: 'Privacy policy',
     lead: 'Osol has no account, no ads and no tracking.',
     storage: {
       title: 'Your walks stay on this phone',
@@ -86,7 +86,7 @@ const ko: typeof en = {
     },
   },
   privacy: {
-    title: '개인정보 보호',
+    title: '개인정보 처리방침',
     lead: '오솔에는 계정도, 광고도, 추적도 없어요.',
     storage: {
       title: '기록은 이 휴대폰에만 남아요',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListScreen } from '../../components/ListScreen';
@@ -15,7 +15,10 @@ interface InformationPageProps {
 export function InformationPage({ title, lead, children }: InformationPageProps) {
   return (
     <ListScreen title={title}>
-      <AppText style={styles.lead}>{lead}</AppText>
+      {/* Focusable, so that a keyboard can scroll a page that has no controls. */}
+      <View tabIndex={0} style={styles.lead}>
+        <AppText>{lead}</AppText>
+      </View>
       {children}
     </ListScreen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { space } from '../../theme/tokens';
 
 export interface Notice {
@@ -18,8 +19,9 @@ interface NoticeListProps {
 }
 
 export function NoticeList({ notices, isCompact = false }: NoticeListProps) {
+  const compactGap = useIsShortScreen() ? 12 : 20;
   return (
-    <View style={{ gap: isCompact ? space.md : space.lg }}>
+    <View style={{ gap: isCompact ? compactGap : space.lg }}>
       {notices.map(({ icon, title, body }) => (
         <View key={title} style={styles.notice}>
           <Icon icon={icon} color="overline" size={22} />
