@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Language } from '../../src/model/cue';
 import type { FontFamily } from '../../src/theme/fonts';
+import type { TextScope } from './requiredCharacters';
 
 export const FONT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 
@@ -10,22 +11,26 @@ export interface Typeface {
   packageName: string;
   /** The interface language whose text the typeface must cover. */
   language: Language;
+  scopes: readonly TextScope[];
 }
 
 const MONTSERRAT: Typeface = {
   name: 'Montserrat',
   packageName: '@expo-google-fonts/montserrat',
   language: 'en',
+  scopes: ['interface', 'sentence'],
 };
 const NOTO_SANS_KR: Typeface = {
   name: 'Noto Sans KR',
   packageName: '@expo-google-fonts/noto-sans-kr',
   language: 'ko',
+  scopes: ['interface'],
 };
 const GOWUN_BATANG: Typeface = {
   name: 'Gowun Batang',
   packageName: '@expo-google-fonts/gowun-batang',
   language: 'ko',
+  scopes: ['sentence'],
 };
 
 export const TYPEFACES = [MONTSERRAT, NOTO_SANS_KR, GOWUN_BATANG];
@@ -53,6 +58,7 @@ export const FONTS = Object.entries(SOURCES).map(([fontFamily, { typeface, weigh
   return {
     fontFamily,
     language: typeface.language,
+    scopes: typeface.scopes,
     sourcePath: getPackageFilePath(typeface, `${weight}/${sourceName}`),
     outputPath: path.join(FONT_DIRECTORY, `${fontFamily}.ttf`),
   };

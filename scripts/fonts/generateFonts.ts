@@ -16,8 +16,8 @@ const SUBSET_OPTIONS = {
 };
 
 async function generateFonts(): Promise<void> {
-  for (const { fontFamily, language, sourcePath, outputPath } of FONTS) {
-    const characters = getRequiredCharacters(language);
+  for (const { fontFamily, language, scopes, sourcePath, outputPath } of FONTS) {
+    const characters = getRequiredCharacters(language, scopes);
     const subset = await subsetFont(readFileSync(sourcePath), characters.join(''), SUBSET_OPTIONS);
     writeFileSync(outputPath, subset);
     console.log(`${fontFamily}: ${characters.length} characters, ${subset.byteLength} bytes`);

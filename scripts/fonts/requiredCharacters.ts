@@ -1,6 +1,7 @@
 import { CUE_DEFINITIONS } from '../../src/content/cues/cueDefinitions';
 import { resources } from '../../src/i18n/resources';
 import type { Language } from '../../src/model/cue';
+import licenceCatalog from '../../src/screens/information/licenceCatalog.json';
 
 const PRINTABLE_ASCII = String.fromCodePoint(
   ...Array.from({ length: 0x7f - 0x20 }, (_, index) => 0x20 + index),
@@ -30,16 +31,28 @@ function getIntlSamples(language: Language): string[] {
   return [...dates, new Intl.NumberFormat(language).format(-1234.5)];
 }
 
-/** Returns the sorted, distinct characters that the app can show in `language`. */
-export function getRequiredCharacters(language: Language): string[] {
-  const text = [
-    PRINTABLE_ASCII,
-    PUNCTUATION,
-    language === 'ko' ? KOREAN_DAY_PERIODS : '',
+/** `sentence` is the text of the `sentence` variants in `theme/typography.ts`. */
+export type TextScope = 'interface' | 'sentence';
+
+function getTexts(language: Language, scope: TextScope): string[] {
+  if (scope === 'sentence') {
+    return [
+      ...CUE_DEFINITIONS.map((cue) => (language === 'ko' ? cue.textKo : cue.textEn)),
+      ...collectStrings(resources[language].walk),
+    ];
+  }
+  return [
     ...collectStrings(resources[language]),
-    ...CUE_DEFINITIONS.map((cue) => (language === 'ko' ? cue.textKo : cue.textEn)),
+    ...collectStrings(licenceCatalog),
     ...getIntlSamples(language),
-  ].join('');
+    language === 'ko' ? KOREAN_DAY_PERIODS : '',
+  ];
+}
+
+/** Returns the sorted, distinct characters that `scopes` can show in `language`. */
+export function getRequiredCharacters(language: Language, scopes: readonly TextScope[]): string[] {
+  const text =
+    PRINTABLE_ASCII + PUNCTUATION + scopes.flatMap((scope) => getTexts(language, scope)).join('');
   // Titles and buttons are set in capitals.
   return [...new Set(text + text.toUpperCase())]
     .filter((character) => character === ' ' || !INVISIBLE_CHARACTER.test(character))
