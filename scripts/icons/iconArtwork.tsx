@@ -23,7 +23,7 @@ const NEAREST_GROUND_MIX = Math.max(...RIDGES.map((ridge) => ridge.groundMix));
 /** The sun and the trail are centred and larger than in the app, to stay legible at 40 px. */
 const ICON_SUN = { x: CROP.centerX, y: SUN.y - 22, radius: SUN.radius * 2.5 };
 const TRAIL_TIP = { x: 226, y: 612 };
-const TRAIL_TRANSFORM = `translate(${CROP.centerX + 8} ${TRAIL_TIP.y - MAX_LIFT - 2}) scale(1.6) translate(${-TRAIL_TIP.x} ${-TRAIL_TIP.y})`;
+const TRAIL_TRANSFORM = `translate(${CROP.centerX + 8} ${TRAIL_TIP.y - MAX_LIFT - 1}) scale(1.6) translate(${-TRAIL_TIP.x} ${-TRAIL_TIP.y})`;
 /** Each ridge has a mirrored copy on either side, for an image that is wider than `CROP`. */
 const RIDGE_TRANSFORMS = [
   'scale(-1 1)',

@@ -24,25 +24,19 @@ const en = {
   heartRateLimit: {
     label: 'Heart-rate limit',
     value: '{{bpm}} bpm',
-    subtitle: 'If your watch stays above this for 20 seconds, Osol asks you to slow down.',
+    subtitle: 'If your heart rate stays above this for 20 seconds, Osol asks you to slow down.',
     note: "This isn't medical advice. If you have a heart condition, ask your doctor which limit suits you.",
     done: 'Done',
   },
   permissions: {
     names: { location: 'Location', motion: 'Motion', notifications: 'Notifications' },
-    purposes: {
-      health: 'Saves your walks there',
-      location: 'Draws your route',
-      motion: 'Counts your steps',
-      notifications: 'Shows that a walk is still running',
-    },
     statuses: {
       granted: 'Allowed',
       requestable: 'Allow',
-      blocked: 'Off',
+      blocked: 'Off in phone settings',
       unavailable: 'Not available',
     },
-    blockedCaption: "Tap to allow it in your phone's settings",
+    note: 'All are optional. Location draws your route, motion counts your steps, and a notification shows that a walk is still running.',
   },
   statistics: {
     label: 'Anonymous statistics',
@@ -89,19 +83,13 @@ const ko: typeof en = {
   },
   permissions: {
     names: { location: '위치', motion: '동작', notifications: '알림' },
-    purposes: {
-      health: '걷기 기록을 저장해요',
-      location: '걸은 길을 그려요',
-      motion: '걸음 수를 세어요',
-      notifications: '걷기가 진행 중임을 알려요',
-    },
     statuses: {
       granted: '허용됨',
       requestable: '허용하기',
-      blocked: '꺼짐',
+      blocked: '휴대폰 설정에서 꺼짐',
       unavailable: '사용할 수 없음',
     },
-    blockedCaption: '눌러서 휴대폰 설정에서 허용해 주세요',
+    note: '모두 선택 사항이에요. 위치는 걸은 길을 그리고, 동작은 걸음을 세고, 알림은 걷기가 진행 중임을 보여 줘요.',
   },
   statistics: {
     label: '익명 통계',

@@ -46,25 +46,36 @@ export function OnboardingPage({
 }: OnboardingPageProps) {
   const { t } = useTranslation();
   const acceptsTaps = useAcceptsTaps();
-  const gap = useIsShortScreen() ? space.md : space.gutter;
+  const isShortScreen = useIsShortScreen();
 
-  const wordmark = (
-    <View style={styles.wordmark}>
-      <AppText variant="overline" color="overline" isCentered>
-        {t('appName')}
-      </AppText>
-    </View>
+  const heading = (
+    <AppText variant="title" role="heading" isCentered>
+      {title}
+    </AppText>
   );
+  const wordmark = (
+    <AppText variant="overline" color="overline" isCentered>
+      {t('appName')}
+    </AppText>
+  );
+  // On a short screen the heading replaces the wordmark, which keeps the main button in view.
+  const sky = <View style={styles.sky}>{isShortScreen ? heading : wordmark}</View>;
 
   return (
-    <LandscapeScreen scene={PAGE_SCENES[page]} sky={wordmark}>
-      <AppText variant="title" role="heading" isCentered style={{ marginVertical: gap }}>
-        {title}
-      </AppText>
+    <LandscapeScreen scene={PAGE_SCENES[page]} sky={sky}>
+      {isShortScreen ? (
+        <View style={styles.shortSpacer} />
+      ) : (
+        <View style={styles.heading}>{heading}</View>
+      )}
       <NoticeList notices={notices} isCompact />
       {children}
       <View
-        style={[styles.actions, { marginTop: gap - space.sm }, !acceptsTaps && styles.ignoresTaps]}
+        style={[
+          styles.actions,
+          { marginTop: isShortScreen ? space.xs : space.md },
+          !acceptsTaps && styles.ignoresTaps,
+        ]}
       >
         <PageIndicator page={page} />
         <Button {...primaryAction} style={styles.primaryAction} />
@@ -75,7 +86,9 @@ export function OnboardingPage({
 }
 
 const styles = StyleSheet.create({
-  wordmark: { flexGrow: 1, justifyContent: 'center' },
+  sky: { flexGrow: 1, justifyContent: 'center' },
+  heading: { marginVertical: space.gutter },
+  shortSpacer: { height: space.sm },
   actions: { gap: space.xs },
   ignoresTaps: { pointerEvents: 'none' },
   primaryAction: { marginTop: space.xs },

@@ -59,7 +59,7 @@ function PermissionPage({ kind }: { kind: keyof typeof TOPICS }) {
       page={kind}
       title={t(`${kind}.title`, { healthStore: getHealthStoreName() })}
       notices={TOPICS[kind].map(([key, icon]) => ({ icon, ...t(key, { returnObjects: true }) }))}
-      primaryAction={{ label: t('allow'), onPress: requestAndLeave }}
+      primaryAction={{ label: t('allow'), onPress: () => void requestAndLeave() }}
       secondaryAction={{ label: t('later'), onPress: leavePage }}
     />
   );

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../application/applicationContext';
-import { NavigationRow, Row } from '../../components/Rows';
+import { AppText } from '../../components/AppText';
+import { NavigationRow, RowContainer } from '../../components/Rows';
+import { space } from '../../theme/tokens';
 import { getHealthStoreName } from './getHealthStoreName';
 import type { PermissionState } from './usePermission';
 
@@ -11,7 +14,6 @@ export function PermissionRow({ kind, status, requestPermission }: PermissionSta
   const { permissions } = useServices();
   const texts = {
     label: kind === 'health' ? getHealthStoreName() : t(`names.${kind}`),
-    caption: status === 'blocked' ? t('blockedCaption') : t(`purposes.${kind}`),
     value: status === null ? undefined : t(`statuses.${status}`),
   };
 
@@ -20,6 +22,24 @@ export function PermissionRow({ kind, status, requestPermission }: PermissionSta
     else if (status !== null) void permissions.openSystemSettings(kind);
   }
 
-  if (status === 'unavailable') return <Row {...texts} disabled />;
+  // Plain text instead of a disabled row, which would be too dim to read.
+  if (status === 'unavailable') {
+    return (
+      <RowContainer accessible style={styles.textRow}>
+        <AppText>{texts.label}</AppText>
+        <AppText color="textSecondary">{texts.value}</AppText>
+      </RowContainer>
+    );
+  }
   return <NavigationRow {...texts} onPress={changePermission} />;
 }
+
+const styles = StyleSheet.create({
+  textRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingVertical: space.md,
+  },
+});

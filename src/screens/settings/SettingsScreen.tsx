@@ -1,9 +1,12 @@
 import { router, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ListScreen } from '../../components/ListScreen';
 import { NavigationRow } from '../../components/Rows';
 import { SectionHeading } from '../../components/SectionHeading';
+import { space } from '../../theme/tokens';
 import { WatchRow } from '../watch/WatchRow';
 import { DeleteAllRow } from './DeleteAllRow';
 import { GuidanceSection } from './GuidanceSection';
@@ -39,6 +42,9 @@ export function SettingsScreen() {
       <PermissionRow {...locationPermission} />
       <PermissionRow {...motionPermission} />
       <PermissionRow {...notificationPermission} />
+      <AppText variant="footnote" color="textSecondary" style={styles.note}>
+        {t('permissions.note')}
+      </AppText>
 
       <SectionHeading>{t('sections.privacy')}</SectionHeading>
       <StatisticsRow />
@@ -55,3 +61,7 @@ export function SettingsScreen() {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginTop: space.md },
+});
