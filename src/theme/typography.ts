@@ -24,8 +24,8 @@ const en = {
   action: createCapitalsStyle(createFontStyle('Montserrat-ExtraBold', 13, 20), 1.6),
   /** The guidance sentence. */
   sentence: createFontStyle('Montserrat-Regular', 27, 40),
-  /** The instruction inside the rest circle. */
-  breath: createFontStyle('Montserrat-Regular', 22, 32),
+  /** The sentence on a short phone, and the instruction inside the rest circle. */
+  sentenceSmall: createFontStyle('Montserrat-Regular', 23, 33),
   /** Digits only: `figure` and `figureSmall` are Montserrat in both languages. */
   figure: createFontStyle('Montserrat-SemiBold', 24, 30),
   figureSmall: createFontStyle('Montserrat-SemiBold', 17, 22),
@@ -46,7 +46,7 @@ const ko: typeof en = {
   overline: { ...createFontStyle('NotoSansKR-SemiBold', 13, 19), letterSpacing: 1.2 },
   action: { ...createFontStyle('NotoSansKR-SemiBold', 15, 22), letterSpacing: 0.4 },
   sentence: createFontStyle('GowunBatang-Regular', 30, 48),
-  breath: createFontStyle('GowunBatang-Regular', 25, 38),
+  sentenceSmall: createFontStyle('GowunBatang-Regular', 25, 40),
   figure: en.figure,
   figureSmall: en.figureSmall,
   body: { ...en.body, fontFamily: 'NotoSansKR-Regular' },
@@ -59,7 +59,7 @@ const ko: typeof en = {
 
 export const typography: Record<Language, typeof en> = { en, ko };
 
-const DISPLAY_VARIANTS: readonly TextVariant[] = ['title', 'sentence', 'breath', 'figure'];
+const DISPLAY_VARIANTS: readonly TextVariant[] = ['title', 'sentence', 'sentenceSmall', 'figure'];
 
 /** Display type stops at 150%, where one long word still fits a 320 pt screen. */
 export function getMaxFontScale(variant: TextVariant): number {

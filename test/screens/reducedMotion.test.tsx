@@ -10,11 +10,13 @@ import {
   renderWalk,
 } from './walkActions';
 
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
-}));
+// expo-router's testing library has already instantiated this mock, so a factory would not run.
+jest.mock('react-native-reanimated');
+Object.assign(
+  jest.requireMock('react-native-reanimated'),
+  jest.requireActual('react-native-reanimated'),
+  { useReducedMotion: () => true },
+);
 
 test('the ring and the landscape are still', async () => {
   await renderApp();

@@ -12,7 +12,7 @@ import { pressButton, renderWalk } from './walkActions';
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 afterEach(() => jest.restoreAllMocks());

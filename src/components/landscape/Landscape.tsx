@@ -69,28 +69,39 @@ export function LandscapeScreen({
   const insets = useScreenInsets();
   const bandHeight = useWindowDimensions().width * BAND_ASPECT;
   const [band, setBand] = useState<BandLayout | null>(null);
+  const { skyTop, ground } = scenes[scene];
 
   return (
-    <ScrollView
-      bounces={false}
-      overScrollMode="never"
-      style={{ backgroundColor: scenes[scene].ground }}
-      contentContainerStyle={styles.grow}
-    >
-      <Backdrop scene={scene} band={band} showsTrail={showsTrail} />
-      {dimming > 0 && <View style={[layoutStyles.overlay, styles.dimmer, { opacity: dimming }]} />}
-      <View style={[layoutStyles.column, styles.sky, { paddingTop: insets.top }]}>{sky}</View>
-      <View
-        testID="ridge-band"
-        onLayout={(event) => setBand(event.nativeEvent.layout)}
-        style={{
-          flexGrow: BAND_FLEX_GROW,
-          height: bandHeight * MIN_BAND_SHARE,
-          maxHeight: bandHeight,
-        }}
+    <View style={layoutStyles.fill}>
+      <ScrollView
+        bounces={false}
+        overScrollMode="never"
+        style={{ backgroundColor: ground }}
+        contentContainerStyle={styles.grow}
+      >
+        <Backdrop scene={scene} band={band} showsTrail={showsTrail} />
+        {dimming > 0 && (
+          <View style={[layoutStyles.overlay, styles.dimmer, { opacity: dimming }]} />
+        )}
+        <View style={[layoutStyles.column, styles.sky, { paddingTop: insets.top }]}>{sky}</View>
+        <View
+          testID="ridge-band"
+          onLayout={(event) => setBand(event.nativeEvent.layout)}
+          style={{
+            flexGrow: BAND_FLEX_GROW,
+            height: bandHeight * MIN_BAND_SHARE,
+            maxHeight: bandHeight,
+          }}
+        />
+        <View style={[layoutStyles.column, { paddingBottom: insets.bottom }]}>{children}</View>
+      </ScrollView>
+      {/* Keeps the status bar legible when large text scrolls beneath it. */}
+      <LinearGradient
+        colors={[skyTop, `${skyTop}00`]}
+        locations={[0.25, 1]}
+        style={[styles.statusBarFade, { height: insets.top }]}
       />
-      <View style={[layoutStyles.column, { paddingBottom: insets.bottom }]}>{children}</View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -116,7 +127,8 @@ export function LandscapeHeader({ scene, children }: LandscapeHeaderProps) {
         colors={[`${colors.background}00`, colors.background]}
         locations={[0.3, 0.98]}
         onLayout={(event) => setBand(event.nativeEvent.layout)}
-        style={{ height: bandHeight * HEADER_BAND_SHARE }}
+        // The overlap hides the backdrop's antialiased bottom edge.
+        style={{ height: bandHeight * HEADER_BAND_SHARE, marginBottom: -1 }}
       />
     </View>
   );
@@ -126,5 +138,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   sky: { flexGrow: 1, paddingBottom: space.gutter },
   headerSky: { paddingBottom: space.lg },
+  statusBarFade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   dimmer: { backgroundColor: colors.background },
 });

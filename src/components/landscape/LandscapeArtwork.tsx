@@ -53,6 +53,8 @@ export const LandscapeArtwork = memo(function LandscapeArtwork({
   const scale = width / ARTWORK_WIDTH;
   const parentTopY = BAND_TOP_Y - y / scale;
   const missingHeight = BAND_BOTTOM_Y - BAND_TOP_Y - height / scale;
+  // A short band means that text fills the sky, so the pale part of the gradient shrinks with it.
+  const bandShare = 1 - missingHeight / (BAND_BOTTOM_Y - BAND_TOP_Y);
   const bandBottomY = BAND_BOTTOM_Y - missingHeight;
   const groundY = bandBottomY + GROUND_FADE;
 
@@ -91,7 +93,7 @@ export const LandscapeArtwork = memo(function LandscapeArtwork({
           mixColors(scene.skyMiddle, scene.horizon, 0.42),
           scene.horizon,
         ]}
-        locations={[0, 0.62, 0.84, 1]}
+        locations={[0, 1 - 0.38 * bandShare, 1 - 0.16 * bandShare, 1]}
         style={{ height: (HORIZON_Y - parentTopY) * scale }}
       />
       {renderLayer(

@@ -30,10 +30,12 @@ export function GuidanceControl() {
         style={styles.target}
       >
         <View style={styles.chip}>
-          <AppText variant="caption" color="textSecondary">
-            {t('guidance.label')}
-          </AppText>
-          <AppText variant="caption">{spacingName}</AppText>
+          <View style={styles.chipText}>
+            <AppText variant="caption" color="textSecondary">
+              {t('guidance.label')}
+            </AppText>
+            <AppText variant="caption">{spacingName}</AppText>
+          </View>
           <Icon icon={ChevronDown} size={16} />
         </View>
       </Touchable>
@@ -65,14 +67,19 @@ const styles = StyleSheet.create({
   target: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%', marginTop: 6 },
   chip: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
     columnGap: 6,
     paddingVertical: 7,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.lg,
+  },
+  chipText: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 6,
   },
 });

@@ -10,7 +10,7 @@ import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { WALK_LENGTHS, type PlannedMinutes } from '../../model/walk';
 import { sizes } from '../../theme/tokens';
 
-const LENGTH_OPTIONS: readonly PlannedMinutes[] = [...WALK_LENGTHS, null];
+const SELECTABLE_LENGTHS: readonly PlannedMinutes[] = [...WALK_LENGTHS, null];
 
 export function LengthPicker() {
   const { t } = useTranslation('home');
@@ -22,7 +22,7 @@ export function LengthPicker() {
 
   return (
     <View role="radiogroup" aria-label={t('length.label')} style={styles.row}>
-      {LENGTH_OPTIONS.map((minutes) => {
+      {SELECTABLE_LENGTHS.map((minutes) => {
         const isSelected = minutes === selectedLength;
         const color = isSelected ? 'accent' : 'text';
         return (

@@ -36,7 +36,7 @@ export function MusicControl() {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isButtonCentered && styles.wideRow]}>
       {isButtonCentered && <View style={styles.side} />}
       <IconButton
         icon={Music}
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: space.sm,
-    marginHorizontal: -space.md,
   },
+  wideRow: { marginHorizontal: -space.md },
   side: { flex: 1 },
   shrink: { flexShrink: 1 },
   selection: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: 10 },

@@ -30,7 +30,7 @@ export function PauseScreen({ phase, pauseReason, endRunsClosing }: PauseScreenP
       <AppText variant="overline" color="accent" role="heading" isCentered>
         {t('pause.overline')}
       </AppText>
-      <AppText variant="sentence" isCentered>
+      <AppText variant={isShortScreen ? 'sentenceSmall' : 'sentence'} isCentered>
         {t('pause.title')}
       </AppText>
       {explanation !== null && (

@@ -72,7 +72,7 @@ export function BreathCircle({ rest, turn }: { rest: RestState; turn: BreathTurn
       >
         <GlowCircle size={size - 2 * HALO_WIDTH} />
       </Animated.View>
-      <AppText variant="breath" isCentered>
+      <AppText variant="sentenceSmall" isCentered>
         {instruction}
       </AppText>
     </View>

@@ -22,7 +22,11 @@ export function WalkScreen({ phase, cue }: Pick<WalkState, 'phase' | 'cue'>) {
         durationMs={durationsMs.sentence}
         layerStyle={styles.sentence}
         renderValue={(text) => (
-          <AppText variant="sentence" isCentered textBreakStrategy="balanced">
+          <AppText
+            variant={isShortScreen ? 'sentenceSmall' : 'sentence'}
+            isCentered
+            textBreakStrategy="balanced"
+          >
             {text}
           </AppText>
         )}

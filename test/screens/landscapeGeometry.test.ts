@@ -4,7 +4,7 @@ import {
   BAND_TOP_Y,
   getRidgePath,
   RIDGES,
-} from '../../../src/components/landscape/geometry';
+} from '../../src/components/landscape/geometry';
 
 describe.each(RIDGES)('ridge %#', (ridge) => {
   test('spans the width of the artwork', () => {
