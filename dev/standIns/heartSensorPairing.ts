@@ -63,10 +63,8 @@ export function createStandInPairing(clock: Clock): StandInPairing {
       );
       return () => timers.forEach((cancelTimer) => cancelTimer());
     },
-    verifySensor: () =>
-      new Promise((resolve) => {
-        clock.startTimeout(STAND_IN_CONNECTION_MS, () => resolve(situation === 'sensorsNearby'));
-      }),
+    verifySensor: (_sensorId, onResult) =>
+      clock.startTimeout(STAND_IN_CONNECTION_MS, () => onResult(situation === 'sensorsNearby')),
     isWatchAppInstalled: async () => situation === 'watchAppInstalled',
   };
 }

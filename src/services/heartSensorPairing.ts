@@ -21,8 +21,11 @@ export interface HeartSensorPairing {
    * when Bluetooth is turned on. `onChange` is never called synchronously.
    */
   searchSensors(onChange: (search: SensorSearch) => void): Unsubscribe;
-  /** Connects, subscribes to the heart rate and disconnects. Resolves to false on any failure. */
-  verifySensor(sensorId: string): Promise<boolean>;
+  /**
+   * Connects, subscribes to the heart rate and disconnects. `onResult` gets false on any failure.
+   * Unsubscribing disconnects at once, without a result.
+   */
+  verifySensor(sensorId: string, onResult: (isVerified: boolean) => void): Unsubscribe;
   /** True when the paired Apple Watch has the companion app. Never rejects. */
   isWatchAppInstalled(): Promise<boolean>;
 }

@@ -24,7 +24,8 @@ export function createHeartServices(
     heartFeed: createHeartFeed(appleWatch, central, clock),
     heartSensorPairing: {
       searchSensors: (onChange) => startSensorSearch(central, requestBluetoothPermission, onChange),
-      verifySensor: (sensorId) => verifySensorConnection(central, clock, sensorId),
+      verifySensor: (sensorId, onResult) =>
+        verifySensorConnection(central, clock, sensorId, onResult),
       isWatchAppInstalled: appleWatch.isAppInstalled,
     },
     watchCompanion: appleWatch,

@@ -11,7 +11,7 @@ interface SensorConnectionStepProps {
   onSearchAgain(): void;
 }
 
-/** Stores `sensor` in the settings once it is verified. Unmounting discards the result. */
+/** Stores `sensor` in the settings once it is verified. Unmounting cancels the connection. */
 export function SensorConnectionStep({ sensor, onSearchAgain }: SensorConnectionStepProps) {
   const { t } = useTranslation(['watch', 'common']);
   const { services, settings } = useApplication();
@@ -19,15 +19,10 @@ export function SensorConnectionStep({ sensor, onSearchAgain }: SensorConnection
 
   useEffect(() => {
     if (state !== 'connecting') return;
-    let isMounted = true;
-    void services.heartSensorPairing.verifySensor(sensor.id).then((isVerified) => {
-      if (!isMounted) return;
+    return services.heartSensorPairing.verifySensor(sensor.id, (isVerified) => {
       if (isVerified) settings.updateSettings({ heartSensor: sensor });
       else setState('failed');
     });
-    return () => {
-      isMounted = false;
-    };
   }, [state, sensor, services, settings]);
 
   return (

@@ -122,10 +122,37 @@ describe.each(PLATFORMS)('pairing on %s', (platform) => {
   ])('verifies %s and disconnects', async (_name, sensorState, expectedResult) => {
     const { services, bluetooth, clock } = await startSearch();
     Object.assign(bluetooth.sensor, sensorState);
-    const resultPromise = services.heartSensorPairing.verifySensor(SENSOR_ID);
+    const onResult = jest.fn();
+    services.heartSensorPairing.verifySensor(SENSOR_ID, onResult);
     await clock.advanceBy(VERIFICATION_TIMEOUT_MS);
-    expect(await resultPromise).toBe(expectedResult);
+    expect(onResult.mock.calls).toEqual([[expectedResult]]);
     expect(bluetooth.getConnection()).toBe('disconnected');
+  });
+
+  test('disconnects without a result when a verification is cancelled', async () => {
+    const { services, bluetooth, clock } = await startSearch();
+    bluetooth.setInRange(false);
+    const onResult = jest.fn();
+    const cancelVerification = services.heartSensorPairing.verifySensor(SENSOR_ID, onResult);
+    cancelVerification();
+    expect(bluetooth.getConnection()).toBe('disconnected');
+    await clock.advanceBy(VERIFICATION_TIMEOUT_MS);
+    expect(onResult).not.toHaveBeenCalled();
+  });
+
+  test('keeps the next verification connected past the timeout of a cancelled one', async () => {
+    const { services, bluetooth, clock } = await startSearch();
+    bluetooth.setInRange(false);
+    const cancelVerification = services.heartSensorPairing.verifySensor(SENSOR_ID, jest.fn());
+    await clock.advanceBy(VERIFICATION_TIMEOUT_MS - 1000);
+    cancelVerification();
+
+    const onResult = jest.fn();
+    services.heartSensorPairing.verifySensor(SENSOR_ID, onResult);
+    await clock.advanceBy(2000);
+    bluetooth.setInRange(true);
+    await clock.advanceBy(0);
+    expect(onResult.mock.calls).toEqual([[true]]);
   });
 });
 
