@@ -49,6 +49,8 @@ export async function checkWatchTarget(projectDirectory: string): Promise<void> 
 
   const infoPlist = await readPlist('targets/watch/Info.plist');
   assert.deepEqual(infoPlist.WKBackgroundModes, ['workout-processing']);
+  // watchOS requires the audio mode for haptics during a workout session.
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
   const koreanTexts = await readText('targets/watch/ko.lproj/InfoPlist.strings');
   for (const key of EXPECTED_USAGE_KEYS) {
     assert.match(infoPlist[key], /^Osol /);
