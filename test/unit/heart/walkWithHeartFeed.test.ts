@@ -1,4 +1,5 @@
 import { createLauncher } from '../../../src/application/launcher';
+import { getReportFigures } from '../../../src/screens/report/reportFigures';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { SENSOR_ID } from './bluetoothSpy';
 import { createHeartFixture } from './heartFixture';
@@ -83,6 +84,17 @@ test('stores nothing from a burst of stale samples', async () => {
   const { heartSamples, warningSeconds } = await completeWalk();
   expect(heartSamples).toEqual([]);
   expect(warningSeconds).toEqual([]);
+});
+
+test('reports the minimum, average and maximum of the stored samples', async () => {
+  const { clock, watch, completeWalk } = await startWalk();
+  for (const bpm of [88, 250, 72, 131, 20, 100]) {
+    await clock.advanceBy(5000);
+    watch.sendHeartRate(bpm);
+  }
+  const record = await completeWalk();
+  expect(record.heartSamples.map(({ bpm }) => bpm)).toEqual([88, 72, 131, 100]);
+  expect(getReportFigures(record).heartRate).toEqual({ minBpm: 72, averageBpm: 98, maxBpm: 131 });
 });
 
 test('completes on time while the watch and the sensor never answer', async () => {
