@@ -15,6 +15,8 @@
       body {
         overflow: hidden;
         background: #04102a;
+        /* Korean wraps between words, as the app makes it do on a phone. */
+        word-break: keep-all;
       }
       #root {
         display: flex;

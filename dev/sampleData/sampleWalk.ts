@@ -60,14 +60,17 @@ export function createSampleRecord(sample: SampleWalk, seed: number, clock: Cloc
   function takePause(restMinutes?: RestMinutes): void {
     timeline.pause();
     if (restMinutes) timeline.startRest(restMinutes);
-    timeline.advanceTo(walk.elapsedMs + PAUSE_MS + (restMinutes ?? 0) * MINUTE_MS);
+    const resumeMs = walk.elapsedMs + PAUSE_MS + (restMinutes ?? 0) * MINUTE_MS;
+    while (walk.elapsedMs < resumeMs) recordNextPeriod();
     timeline.resume();
     routeFilter.startSegment();
   }
 
-  function recordSensors(): void {
+  function recordNextPeriod(): void {
+    timeline.advanceTo(walk.elapsedMs + SAMPLE_PERIOD_S * SECOND_MS);
     const tMs = walk.elapsedMs;
-    const isStanding = ['settling', 'station'].includes(getCurrentPhase(walk));
+    const isStanding =
+      !timeline.isWalking() || ['settling', 'station'].includes(getCurrentPhase(walk));
     if (!isStanding) walkedSeconds += SAMPLE_PERIOD_S;
     meanBpm += ((isStanding ? bpm - STANDING_BPM_DROP : bpm) - meanBpm) / 10;
     if (sensors.includes('route')) routeFilter.addFix({ ...getPosition(walkedSeconds), tMs });
@@ -78,8 +81,7 @@ export function createSampleRecord(sample: SampleWalk, seed: number, clock: Cloc
   }
 
   while (walk.endedAt === null) {
-    timeline.advanceTo(walk.elapsedMs + SAMPLE_PERIOD_S * SECOND_MS);
-    recordSensors();
+    recordNextPeriod();
     const phaseClockS = walk.phaseClockMs / SECOND_MS;
     const pause = pauses.find(({ atS }) => atS === phaseClockS);
     if (pause) takePause(pause.restMinutes);

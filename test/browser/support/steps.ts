@@ -17,8 +17,7 @@ export async function holdToPause(app: AppDriver) {
 }
 
 /** Ends a walk after 30 s, which is too short for a closing, and waits for its report. */
-export async function completeShortWalk(app: AppDriver) {
-  await startWalk(app);
+export async function endShortWalk(app: AppDriver) {
   await app.advanceClock(30 * SECOND_MS);
   await holdToPause(app);
   await app.pressButton('walk:pause.end');

@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 
 import { MAX_NOTE_LENGTH } from '../../../src/model/walk';
 import {
-  completeShortWalk,
+  endShortWalk,
   getWalkRows,
   pressDialogButton,
+  startWalk,
   swipeFirstWalk,
 } from '../support/steps';
 import type { Tour } from './tour';
@@ -49,12 +50,14 @@ export const REPORT_TOURS: Record<string, Tour> = {
     await visitState('report-not-found');
 
     await app.launch('/', { health: 'blocked' });
-    await completeShortWalk(app);
+    await startWalk(app);
+    await endShortWalk(app);
     await app.expectText('common:toasts.healthPermissionRefused');
     await visitState('report-health-refused');
 
     await app.launch('/', { healthStore: 'fails' });
-    await completeShortWalk(app);
+    await startWalk(app);
+    await endShortWalk(app);
     await app.expectText('common:toasts.healthWriteFailed');
     await app.getControl('button', 'report:deleteWalk').scrollIntoViewIfNeeded();
     await visitState('report-health-failed');
@@ -62,8 +65,9 @@ export const REPORT_TOURS: Record<string, Tour> = {
 
   async 'report-not-saved'(app, visitState) {
     await app.launch();
+    await startWalk(app);
     await app.setConditions({ storage: 'full' });
-    await completeShortWalk(app);
+    await endShortWalk(app);
     await app.getControl('button', 'common:retry').scrollIntoViewIfNeeded();
     await visitState('report-not-saved');
     await app.pressButton('report:done');
