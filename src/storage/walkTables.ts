@@ -45,10 +45,13 @@ export async function selectWalks(
 
 export async function upsertWalk(database: Database, walk: Walk): Promise<void> {
   const columns = Object.keys(walk);
-  // REPLACE would delete the row first, and the delete would cascade to the child tables.
+  // REPLACE would cascade a delete to the child tables, and assigning `id` makes SQLite scan them.
+  const assignments = columns
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
   await database.runAsync(
     `INSERT INTO Walk (${columns.join()}) VALUES ${formatPlaceholders(columns.length)}
-     ON CONFLICT (id) DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join()}`,
+     ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     getSqlValues(walk),
   );
 }

@@ -57,6 +57,16 @@ test('pages list every ended walk once, newest first', async () => {
   expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual(walkIds.toReversed());
 });
 
+test('a checkpoint does not assign the walk id, which would scan every child row', async () => {
+  const phone = await startWalk();
+  phone.services.database.query(
+    "CREATE TRIGGER RefuseId BEFORE UPDATE OF id ON Walk BEGIN SELECT RAISE(FAIL, 'id'); END",
+  );
+  await phone.services.clock.advanceBy(5 * SECOND);
+
+  expect((await readLastRecord(phone)).walk.elapsedMs).toBe(5 * SECOND);
+});
+
 test('a running walk is not listed', async () => {
   const phone = await startWalk();
 
