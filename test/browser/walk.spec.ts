@@ -13,7 +13,7 @@ test.beforeEach(async ({ app }) => {
 test('the walk shows no numbers', async ({ app }) => {
   await app.advanceClock(3 * MINUTE_MS);
 
-  await expect(app.getText(/^[A-Z].+\.$/)).toHaveCount(1);
+  await expect(app.getText(/^[A-Z].+[.?]$/)).toHaveCount(1);
   await expect(app.getText(/\d/)).toHaveCount(0);
 });
 
