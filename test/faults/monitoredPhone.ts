@@ -21,6 +21,7 @@ export class MonitoredPhone extends SimulatedPhone {
   silentDuckingProbeCounts = [0];
   wasKilledWhileUnwritable = false;
   private voicesOfKilledProcesses = [];
+  private probedVoiceCount = 0;
   private launchMs = 0;
   private getElapsedMs = null;
 
@@ -93,6 +94,10 @@ export class MonitoredPhone extends SimulatedPhone {
         .getPlayingLoops()
         .some(({ sound, volume }) => sound !== 'silence' && volume === DEFAULT_SETTINGS.duckVol);
     const counts = this.silentDuckingProbeCounts;
-    counts.push(isDucked && !isVoicePlaying ? counts.at(-1) + 1 : 0);
+    // A cue that fails at once also ducks, briefly, so each new cue restarts the count.
+    const voiceCount = audioOutput.playedClips.length + speechSynthesizer.spokenUtterances.length;
+    const previousCount = voiceCount === this.probedVoiceCount ? counts.at(-1) : 0;
+    counts.push(isDucked && !isVoicePlaying ? previousCount + 1 : 0);
+    this.probedVoiceCount = voiceCount;
   }
 }

@@ -50,7 +50,7 @@ test('cues never overlap', () => {
   expect(findViolation(hasOverlap)).toBeNull();
 });
 
-test('music is never ducked without a voice at two probes in a row', () => {
+test('music is never ducked at two probes with no voice between them', () => {
   expect(findViolation((result) => result.longestSilentDuckingProbeCount > 1)).toBeNull();
 });
 
