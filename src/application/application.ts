@@ -20,7 +20,7 @@ export interface Application {
 async function assembleApplication(services: Services, database: Database): Promise<Application> {
   const toasts = createToasts();
   const [settings, repository] = await Promise.all([
-    loadSettingsController(services.keyValueStore, toasts),
+    loadSettingsController(services, toasts),
     openWalkRepository(database),
   ]);
   const walkArchive = createWalkArchive(repository, services.clock, toasts);
@@ -29,7 +29,9 @@ async function assembleApplication(services: Services, database: Database): Prom
   await walkController.recoverWalk();
 
   void healthExporter.exportPendingWalks();
-  services.appLifecycle.subscribe(() => void healthExporter.exportPendingWalks());
+  services.appLifecycle.subscribe((isForeground) => {
+    if (isForeground) void healthExporter.exportPendingWalks();
+  });
 
   async function deleteAllData(): Promise<void> {
     await walkArchive.deleteAllWalks();

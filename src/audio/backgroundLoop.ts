@@ -6,7 +6,7 @@ import { createVolumeRamp } from './volumeRamp';
 
 export const FADE_IN_MS = 2000;
 /** Shorter than a clip's leading silence, so the loop is ducked before the first syllable. */
-export const DUCK_RAMP_MS = 400;
+const DUCK_RAMP_MS = 400;
 
 export interface BackgroundLoop {
   /** Fades `sound` in. Has no effect while that sound is playing. */

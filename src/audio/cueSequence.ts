@@ -11,7 +11,7 @@ import { tryStartLoop } from './tryStartLoop';
 import { waitForDelay, waitForPromise } from './waiting';
 
 /** From the end of the voice to the end of ducking. */
-export const DUCKING_RELEASE_MS = 500;
+const DUCKING_RELEASE_MS = 500;
 export const SESSION_CHANGE_TIMEOUT_MS = 2000;
 
 export type CueFailure = 'speechFailed' | 'clipFailed';

@@ -6,13 +6,13 @@ import { PHONE_VOICE_LANGUAGES, selectPhoneVoice, type PhoneVoiceChoice } from '
 import { waitForPromise, waitForResult, type Interruption } from './waiting';
 
 /** Added to the expected duration of a clip or utterance to give its timeout. */
-export const COMPLETION_MARGIN_MS = 2000;
-export const SPEECH_START_TIMEOUT_MS = 2000;
-export const VOICE_LIST_TIMEOUT_MS = 2000;
+const COMPLETION_MARGIN_MS = 2000;
+const SPEECH_START_TIMEOUT_MS = 2000;
+const VOICE_LIST_TIMEOUT_MS = 2000;
 /** Equals a clip's leading silence: Bluetooth headphones drop the first syllables without it. */
 export const SPEECH_LEAD_IN_MS = 500;
 /** An utterance's duration is unknown, so it may take this multiple of the clip's duration. */
-export const SPEECH_DURATION_FACTOR = 2;
+const SPEECH_DURATION_FACTOR = 2;
 
 export type VoiceResult = PlaybackResult | Interruption;
 

@@ -9,7 +9,7 @@ import type { CueFailure } from './cueSequence';
 import { waitForDelay } from './waiting';
 import { openWalkAudio, type WalkAudio } from './walkAudio';
 
-export const BACKGROUND_SAMPLE_MS = 7000;
+const BACKGROUND_SAMPLE_MS = 7000;
 const SAMPLE_CUE_ID = 'settling-breathe-01';
 
 /** `currentMix` is a cue as a walk would play it, over the background sound when one is on. */

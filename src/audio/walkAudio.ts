@@ -6,8 +6,8 @@ import { runCueSequence, SESSION_CHANGE_TIMEOUT_MS, type CueFailure } from './cu
 import { waitForDelay, waitForPromise } from './waiting';
 
 /** Short, because a headphone disconnect pauses the walk with the loop on the speaker. */
-export const PAUSE_FADE_OUT_MS = 200;
-export const CLOSE_FADE_OUT_MS = 1500;
+const PAUSE_FADE_OUT_MS = 200;
+const CLOSE_FADE_OUT_MS = 1500;
 
 /** All sound of one walk. No method throws or rejects. */
 export interface WalkAudio {
@@ -40,7 +40,7 @@ export function openWalkAudio(
   const backgroundLoop = createBackgroundLoop(clock, session);
   let state: 'paused' | 'running' | 'closed' = 'paused';
   let cueAbortController: AbortController | null = null;
-  let lastCue = Promise.resolve();
+  let lastCuePromise = Promise.resolve();
   let unsubscribeFromCalls: Unsubscribe | null = null;
 
   /** The device polls for calls, so the subscription is held only while there is a sound to stop. */
@@ -73,12 +73,12 @@ export function openWalkAudio(
 
   function playCue(cue: Cue, onFailure?: (failure: CueFailure) => void): Promise<void> {
     stopCue();
-    if (state !== 'running' || audioInterruptions.isCallActive()) return lastCue;
+    if (state !== 'running' || audioInterruptions.isCallActive()) return lastCuePromise;
     const abortController = new AbortController();
     cueAbortController = abortController;
     updateCallSubscription();
 
-    lastCue = lastCue.then(async () => {
+    lastCuePromise = lastCuePromise.then(async () => {
       await runCueSequence({
         clock,
         speechSynthesizer,
@@ -92,7 +92,7 @@ export function openWalkAudio(
       if (cueAbortController === abortController) cueAbortController = null;
       updateCallSubscription();
     });
-    return lastCue;
+    return lastCuePromise;
   }
 
   function setPaused(isPaused: boolean): void {
@@ -119,7 +119,7 @@ export function openWalkAudio(
     stopAllSound(CLOSE_FADE_OUT_MS);
     if (backgroundLoop.hasPlayer()) await waitForDelay(clock, CLOSE_FADE_OUT_MS);
     backgroundLoop.stopSound(0);
-    await lastCue;
+    await lastCuePromise;
     await waitForPromise({ clock, timeoutMs: SESSION_CHANGE_TIMEOUT_MS }, () => session.close());
   }
 

@@ -1,32 +1,52 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../services/keyValueStore';
+import { SECOND_MS } from '../model/time';
+import type { Services } from '../services';
+import type { CancelTimer } from '../services/clock';
 import type { Toasts } from '../toasts/toasts';
 import { parseSettingsRecord, serializeSettingsRecord } from './settingsRecord';
 import { DEFAULT_SETTINGS, type Settings } from './settingsSchema';
 
 export const SETTINGS_KEY = 'settings';
+const RETRY_DELAY_MS = 5 * SECOND_MS;
 
 export interface SettingsController {
   readonly store: StoreApi<Settings>;
   getSettings(): Settings;
-  /** Applies at once. A failed write shows a toast, and the next write includes the change. */
+  /** Applies at once. A failed write shows a toast, and is retried until it succeeds. */
   updateSettings(changes: Partial<Settings>): void;
   resetSettings(): void;
 }
 
 export async function loadSettingsController(
-  keyValueStore: KeyValueStore,
+  { clock, keyValueStore }: Pick<Services, 'clock' | 'keyValueStore'>,
   toasts: Toasts,
 ): Promise<SettingsController> {
   const storedSettings = parseSettingsRecord(await keyValueStore.getItem(SETTINGS_KEY));
   const store = createStore<Settings>(() => storedSettings);
+  let cancelRetry: CancelTimer | null = null;
+
+  const serializeSettings = () => serializeSettingsRecord(store.getState());
+
+  async function saveSettings(onFailure?: () => void): Promise<void> {
+    cancelRetry?.();
+    cancelRetry = null;
+    try {
+      await keyValueStore.setItem(SETTINGS_KEY, serializeSettings());
+    } catch {
+      cancelRetry ??= clock.startTimeout(RETRY_DELAY_MS, () => void saveSettings());
+      onFailure?.();
+    }
+  }
 
   function updateSettings(changes: Partial<Settings>): void {
-    store.setState(changes);
-    keyValueStore
-      .setItem(SETTINGS_KEY, serializeSettingsRecord(store.getState()))
-      .catch(() => toasts.showToast('settingsNotSaved'));
+    const changedJson = serializeSettingsRecord({ ...store.getState(), ...changes });
+    if (changedJson !== serializeSettings()) {
+      store.setState(changes);
+      void saveSettings(() => toasts.showToast('settingsNotSaved'));
+    } else if (cancelRetry) {
+      void saveSettings();
+    }
   }
 
   function resetSettings(): void {

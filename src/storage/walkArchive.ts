@@ -4,6 +4,7 @@ import { SECOND_MS } from '../model/time';
 import type { Walk, WalkRecord } from '../model/walk';
 import type { CancelTimer, Clock } from '../services/clock';
 import type { Toasts } from '../toasts/toasts';
+import { BufferedRepository } from './bufferedRepository';
 import { createTaskQueue } from './taskQueue';
 import { createWalkDraft, type WalkDraft } from './walkDraft';
 import type { WalkCursor, WalkRepository } from './walkRepository';
@@ -20,13 +21,14 @@ export interface WalkArchiveState {
 /**
  * The walks as the user knows them: the database, overlaid with the writes that it has not accepted
  * yet. A failed write shows one toast, stays in memory and is retried. Reads and deletes can reject.
+ * Calls run one at a time, so that a read finds each change in memory or in the database.
  */
 export interface WalkArchive {
   readonly store: StoreApi<WalkArchiveState>;
-  /** A failure is silent, since the next checkpoint writes the same rows. */
+  /** Writes a running walk. A failure is silent, since the next checkpoint writes the same rows. */
   saveCheckpoint(draft: WalkDraft): Promise<void>;
   /** Resolves after the first attempt. `onStored` runs once, in the attempt that succeeds. */
-  saveEndedWalk(draft: WalkDraft, onStored?: () => Promise<void>): Promise<void>;
+  saveEndedWalk(draft: WalkDraft, onStored?: () => void): Promise<void>;
   /** Changes an ended walk. Reads include the change at once, and rapid calls share one write. */
   updateWalk(id: string, fields: Partial<Walk>): Promise<void>;
   /** Resolves to true when nothing is left unsaved. */
@@ -41,32 +43,19 @@ export interface WalkArchive {
   deleteAllWalks(): Promise<void>;
 }
 
-interface PendingWalk {
-  draft: WalkDraft;
-  onStored?: () => Promise<void>;
-}
-
-function compareNewestFirst(a: WalkCursor, b: WalkCursor): number {
-  return b.startedAt - a.startedAt || Number(b.id > a.id) - Number(b.id < a.id);
-}
-
 export function createWalkArchive(
   repository: WalkRepository,
   clock: Clock,
   toasts: Toasts,
 ): WalkArchive {
   const store = createStore<WalkArchiveState>(() => ({ revision: 0, unsavedWalkIds: [] }));
-  const pendingWalks = new Map<string, PendingWalk>();
-  const pendingFields = new Map<string, Partial<Walk>>();
+  const bufferedRepository = new BufferedRepository(repository);
   const failedWalkIds = new Set<string>();
   const queuedCheckpoints = new Set<WalkDraft>();
-  // One queue for reads and writes, so that a read finds each change in memory or in the database.
   const enqueue = createTaskQueue();
   let cancelRetry: CancelTimer | null = null;
 
-  const applyPendingFields = (walk: Walk): Walk => ({ ...walk, ...pendingFields.get(walk.id) });
-
-  function publishChange(): void {
+  function completeChange(): void {
     cancelRetry?.();
     cancelRetry = failedWalkIds.size > 0 ? clock.startTimeout(RETRY_DELAY_MS, retryWrites) : null;
     store.setState(({ revision }) => ({
@@ -75,44 +64,29 @@ export function createWalkArchive(
     }));
   }
 
-  /** Resolves to the `onStored` callback that the caller must run, outside the queue. */
-  async function writePendingChanges(id: string): Promise<PendingWalk['onStored']> {
-    const pendingWalk = pendingWalks.get(id);
-    const fields = pendingFields.get(id);
-    if (!pendingWalk && !fields) return undefined;
-    try {
-      if (pendingWalk) {
-        Object.assign(pendingWalk.draft.record.walk, fields);
-        await repository.saveDraft(pendingWalk.draft);
-      } else if (fields) {
-        await repository.updateWalk(id, fields);
+  function flushWalk(id: string): Promise<void> {
+    return enqueue(async () => {
+      if (!bufferedRepository.hasChanges(id)) return;
+      try {
+        await bufferedRepository.writeChanges(id);
+        failedWalkIds.delete(id);
+      } catch {
+        if (!failedWalkIds.has(id)) toasts.showToast('walkNotSaved');
+        failedWalkIds.add(id);
       }
-      pendingWalks.delete(id);
-      if (pendingFields.get(id) === fields) pendingFields.delete(id);
-      failedWalkIds.delete(id);
-      return pendingWalk?.onStored;
-    } catch {
-      if (!failedWalkIds.has(id)) toasts.showToast('walkNotSaved');
-      failedWalkIds.add(id);
-      return undefined;
-    } finally {
-      publishChange();
-    }
-  }
-
-  async function flushWalk(id: string): Promise<void> {
-    const onStored = await enqueue(() => writePendingChanges(id));
-    await onStored?.();
+      completeChange();
+    });
   }
 
   /** A queued checkpoint reads the draft when it runs, so slow storage needs no second one. */
   async function saveCheckpoint(draft: WalkDraft): Promise<void> {
     if (queuedCheckpoints.has(draft)) return;
     queuedCheckpoints.add(draft);
-    await enqueue(() => {
+    await enqueue(async () => {
       queuedCheckpoints.delete(draft);
-      return repository.saveDraft(draft);
-    }).catch(() => {});
+      // A walk that ended meanwhile lacks its thumbnail and health state until `saveEndedWalk`.
+      if (draft.record.walk.endedAt === null) await repository.saveDraft(draft).catch(() => {});
+    });
   }
 
   async function retryWrites(): Promise<boolean> {
@@ -120,64 +94,42 @@ export function createWalkArchive(
     return failedWalkIds.size === 0;
   }
 
-  async function loadWalk(id: string): Promise<Walk | null> {
-    const walk = pendingWalks.get(id)?.draft.record.walk ?? (await repository.loadWalk(id));
-    return walk && applyPendingFields(walk);
-  }
-
-  async function loadRecord(id: string): Promise<WalkRecord | null> {
-    const record = pendingWalks.get(id)?.draft.record ?? (await repository.loadRecord(id));
-    return record && { ...record, walk: applyPendingFields(record.walk) };
-  }
-
-  async function listWalks(limit: number, cursor?: WalkCursor): Promise<Walk[]> {
-    const storedWalks = await repository.listEndedWalks(limit, cursor);
-    const memoryWalks = [...pendingWalks.values()]
-      .map(({ draft }) => draft.record.walk)
-      .filter((walk) => !cursor || compareNewestFirst(cursor, walk) < 0);
-    const walks = [...storedWalks, ...memoryWalks].sort(compareNewestFirst);
-    return walks.slice(0, limit).map(applyPendingFields);
-  }
-
-  async function listPendingHealthWalkIds(): Promise<string[]> {
-    const walks = (await repository.listPendingHealthWalks()).map(applyPendingFields);
-    return walks.filter((walk) => walk.pendingHealthWrite !== null).map(({ id }) => id);
-  }
-
   async function loadUnfinishedDrafts(): Promise<WalkDraft[]> {
     const walks = await repository.listUnfinishedWalks();
     const records = await Promise.all(walks.map(({ id }) => repository.loadRecord(id)));
-    return records.flatMap((record) => (record ? createWalkDraft(record, record) : []));
+    return records
+      .filter((record) => record !== null)
+      .map((record) => createWalkDraft(record, record));
   }
 
   async function deleteWalk(id: string): Promise<void> {
-    await repository.deleteWalk(id);
-    for (const collection of [pendingWalks, pendingFields, failedWalkIds]) collection.delete(id);
-    publishChange();
+    await bufferedRepository.deleteWalk(id);
+    failedWalkIds.delete(id);
+    completeChange();
   }
 
   async function deleteAllWalks(): Promise<void> {
-    await repository.deleteAllWalks();
-    for (const collection of [pendingWalks, pendingFields, failedWalkIds]) collection.clear();
-    publishChange();
+    await bufferedRepository.deleteAllWalks();
+    failedWalkIds.clear();
+    completeChange();
   }
 
   return {
     store,
     saveCheckpoint,
     saveEndedWalk(draft, onStored) {
-      pendingWalks.set(draft.record.walk.id, { draft, onStored });
+      bufferedRepository.bufferWalk(draft, onStored);
       return flushWalk(draft.record.walk.id);
     },
     updateWalk(id, fields) {
-      pendingFields.set(id, { ...pendingFields.get(id), ...fields });
+      bufferedRepository.bufferFields(id, fields);
       return flushWalk(id);
     },
     retryWrites,
-    loadWalk: (id) => enqueue(() => loadWalk(id)),
-    loadRecord: (id) => enqueue(() => loadRecord(id)),
-    listWalks: (limit, cursor) => enqueue(() => listWalks(limit, cursor)),
-    listPendingHealthWalkIds: () => enqueue(listPendingHealthWalkIds),
+    loadWalk: (id) => enqueue(() => bufferedRepository.loadWalk(id)),
+    loadRecord: (id) => enqueue(() => bufferedRepository.loadRecord(id)),
+    listWalks: (limit, cursor) => enqueue(() => bufferedRepository.listEndedWalks(limit, cursor)),
+    listPendingHealthWalkIds: () => enqueue(() => bufferedRepository.listPendingHealthWalkIds()),
     loadUnfinishedDrafts: () => enqueue(loadUnfinishedDrafts),
     deleteWalk: (id) => enqueue(() => deleteWalk(id)),
     deleteAllWalks: () => enqueue(deleteAllWalks),

@@ -1,14 +1,16 @@
 import type { Walk, WalkRecord } from '../model/walk';
 import type { Database, SqlValue } from '../services/database';
 import { migrateDatabase } from './migrations';
-import { createTaskQueue } from './taskQueue';
 import { runTransaction } from './transaction';
 import { getRowListChange, markChangeStored, type WalkDraft } from './walkDraft';
 import * as tables from './walkTables';
 
 export type WalkCursor = Pick<Walk, 'startedAt' | 'id'>;
 
-/** The SQL of walks. Every method rejects when the database refuses. */
+/**
+ * The SQL of walks. Every method rejects when the database refuses. The methods share one connection,
+ * so the caller starts none while a write is in progress.
+ */
 export interface WalkRepository {
   /** Writes the walk and its changed rows in one transaction. */
   saveDraft(draft: WalkDraft): Promise<void>;
@@ -33,10 +35,8 @@ export async function openWalkRepository(database: Database): Promise<WalkReposi
   );
   await migrateDatabase(database);
 
-  // Reads are queued too: on one connection they would otherwise see an open transaction.
-  const enqueue = createTaskQueue();
   const selectWalks = (clauses: string, parameters: SqlValue[] = []) =>
-    enqueue(() => tables.selectWalks(database, clauses, parameters));
+    tables.selectWalks(database, clauses, parameters);
 
   async function saveDraft(draft: WalkDraft): Promise<void> {
     // The walk keeps running during the transaction, so everything is copied before it starts.
@@ -53,8 +53,13 @@ export async function openWalkRepository(database: Database): Promise<WalkReposi
     for (const change of changes) markChangeStored(draft, change);
   }
 
+  async function loadWalk(id: string): Promise<Walk | null> {
+    const [walk] = await selectWalks('WHERE id = ?', [id]);
+    return walk ?? null;
+  }
+
   async function loadRecord(id: string): Promise<WalkRecord | null> {
-    const [walk] = await tables.selectWalks(database, 'WHERE id = ?', [id]);
+    const walk = await loadWalk(id);
     if (!walk) return null;
     return {
       walk,
@@ -75,11 +80,11 @@ export async function openWalkRepository(database: Database): Promise<WalkReposi
   }
 
   return {
-    saveDraft: (draft) => enqueue(() => saveDraft(draft)),
+    saveDraft,
     updateWalk: (id, fields) =>
-      enqueue(() => runTransaction(database, () => tables.updateWalkColumns(database, id, fields))),
-    loadWalk: async (id) => (await selectWalks('WHERE id = ?', [id]))[0] ?? null,
-    loadRecord: (id) => enqueue(() => loadRecord(id)),
+      runTransaction(database, () => tables.updateWalkColumns(database, id, fields)),
+    loadWalk,
+    loadRecord,
     listEndedWalks: (limit, { startedAt, id } = NEWEST_CURSOR) =>
       selectWalks(
         `WHERE endedAt IS NOT NULL AND (startedAt, id) < (?, ?)
@@ -89,7 +94,7 @@ export async function openWalkRepository(database: Database): Promise<WalkReposi
     listUnfinishedWalks: () => selectWalks('WHERE endedAt IS NULL ORDER BY startedAt DESC'),
     listPendingHealthWalks: () =>
       selectWalks('WHERE pendingHealthWrite IS NOT NULL ORDER BY startedAt'),
-    deleteWalk: (id) => enqueue(() => deleteWalks('WHERE id = ?', [id])),
-    deleteAllWalks: () => enqueue(() => deleteWalks('', [])),
+    deleteWalk: (id) => deleteWalks('WHERE id = ?', [id]),
+    deleteAllWalks: () => deleteWalks('', []),
   };
 }

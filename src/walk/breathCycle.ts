@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../model/time';
 
-export const INHALE_MS = 4 * SECOND_MS;
-export const EXHALE_MS = 6 * SECOND_MS;
+const INHALE_MS = 4 * SECOND_MS;
+const EXHALE_MS = 6 * SECOND_MS;
 export const BREATH_CYCLE_MS = INHALE_MS + EXHALE_MS;
 
 export interface BreathTurn {

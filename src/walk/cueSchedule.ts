@@ -5,7 +5,7 @@ import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import { getCue } from '../content/cues';
 import type { Cue } from '../model/cue';
 import { MINUTE_MS, SECOND_MS } from '../model/time';
-import type { CueEventType, WalkRecord } from '../model/walk';
+import type { CueEventType, Walk, WalkRecord } from '../model/walk';
 import { CueSelector, type CuePool } from './cueSelector';
 import { getLatestFixedCue, getSlotIntervalRange, WALK_ON_STEP, type FixedCue } from './cueTiming';
 import type { HeartRateMonitor } from './heartRateMonitor';
@@ -15,6 +15,16 @@ const MAX_LATENESS_MS = 10 * SECOND_MS;
 const CLEARANCE_MS = 10 * SECOND_MS;
 const RETURN_CUE_PERIOD = 3;
 const FEEL_CUE_DELAY_MS = 2 * MINUTE_MS;
+
+/** The latest fixed cue of a recovered walk, or `null` when that cue can still play on Resume. */
+function findHandledFixedCue(walk: Walk, usedCues: readonly Cue[]): FixedCue | null {
+  const fixedCue = getLatestFixedCue(walk, walk.phaseClockMs);
+  if (!fixedCue) return null;
+  const lastFixedCue = usedCues.findLast(({ step }) => step !== null);
+  const hasPlayed = lastFixedCue?.phase === fixedCue.phase && lastFixedCue.step === fixedCue.step;
+  const isTooLate = walk.phaseClockMs - fixedCue.dueMs > MAX_LATENESS_MS;
+  return hasPlayed || isTooLate ? fixedCue : null;
+}
 
 /** Decides which cue is due. A recovered walk continues from its event log. */
 export class CueSchedule {
@@ -31,12 +41,15 @@ export class CueSchedule {
     private readonly heartRateMonitor: HeartRateMonitor,
   ) {
     const { walk, events } = record;
-    const usedCues = events.flatMap(({ value }) => getCue(value ?? '') ?? []);
+    const usedCues = events
+      .map(({ value }) => getCue(value ?? ''))
+      .filter((cue) => cue !== undefined);
+    // The offset keeps a recovered walk from repeating the random sequence of its start.
     this.random = mersenne(walk.randomSeed + events.length);
     this.selector = new CueSelector(this.random, usedCues);
     this.lastCue = usedCues.at(-1) ?? null;
     this.lastCueMs = walk.phaseClockMs;
-    this.handledFixedCue = this.lastCue ? getLatestFixedCue(walk, walk.phaseClockMs) : null;
+    this.handledFixedCue = findHandledFixedCue(walk, usedCues);
     this.playedSlotCount = usedCues.filter(({ phase }) => phase && isFocusPhase(phase)).length;
     this.hasPlayedFeelCue = usedCues.some(({ kind }) => kind === 'feel');
   }

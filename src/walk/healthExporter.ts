@@ -1,5 +1,6 @@
+import { waitForPromise } from '../audio/waiting';
 import { MINUTE_MS } from '../model/time';
-import type { Walk } from '../model/walk';
+import type { Walk, WalkRecord } from '../model/walk';
 import type { Services } from '../services';
 import type { SettingsController } from '../settings/settingsController';
 import { createTaskQueue } from '../storage/taskQueue';
@@ -7,6 +8,8 @@ import type { WalkArchive } from '../storage/walkArchive';
 import type { Toasts } from '../toasts/toasts';
 
 const MIN_MINDFUL_MINUTES = 5;
+/** A write that never settles would otherwise block every later export. */
+const WRITE_TIMEOUT_MS = MINUTE_MS;
 
 export interface HealthExporter {
   /** Sends each pending walk to the health store, in the foreground only. Never rejects. */
@@ -14,7 +17,7 @@ export interface HealthExporter {
 }
 
 interface HealthExporterDependencies {
-  services: Pick<Services, 'appLifecycle' | 'healthStore' | 'permissions'>;
+  services: Pick<Services, 'appLifecycle' | 'clock' | 'healthStore' | 'permissions'>;
   settings: SettingsController;
   toasts: Toasts;
   walkArchive: WalkArchive;
@@ -23,6 +26,11 @@ interface HealthExporterDependencies {
 /** The closing that follows End is not walking time. */
 function getWalkingMinutes(walk: Walk): number {
   return (walk.endRequestMs ?? walk.phaseClockMs) / MINUTE_MS;
+}
+
+function getFollowingWrite(walk: Walk): Walk['pendingHealthWrite'] {
+  const isMindfulDue = getWalkingMinutes(walk) >= MIN_MINDFUL_MINUTES;
+  return walk.pendingHealthWrite === 'workout' && isMindfulDue ? 'mindfulMinutes' : null;
 }
 
 export function createHealthExporter(dependencies: HealthExporterDependencies): HealthExporter {
@@ -40,44 +48,46 @@ export function createHealthExporter(dependencies: HealthExporterDependencies): 
     return status === 'granted';
   }
 
-  /** Writes the walk's next pending record. The walk is read again, since it may have been deleted. */
-  async function writeNextRecord(walkId: string): Promise<Walk['pendingHealthWrite']> {
-    const record = await walkArchive.loadRecord(walkId);
-    if (!record) return null;
-    const { walk, routePoints } = record;
-    const minutes = getWalkingMinutes(walk);
-    const isWorkoutNext = walk.pendingHealthWrite === 'workout';
-    try {
-      if (isWorkoutNext) {
-        const end = new Date(walk.startedAt + walk.elapsedMs);
-        await services.healthStore.writeWorkout(routePoints, new Date(walk.startedAt), end, walk);
-      } else {
-        await services.healthStore.writeMindfulMinutes(minutes, walk);
-      }
-    } catch {
-      if (!walk.healthWriteFailed) toasts.showToast('healthWriteFailed');
-      await walkArchive.updateWalk(walkId, { healthWriteFailed: true });
-      return null;
+  function sendPendingWrite({ walk, routePoints }: WalkRecord): Promise<void> {
+    if (walk.pendingHealthWrite === 'mindfulMinutes') {
+      return services.healthStore.writeMindfulMinutes(getWalkingMinutes(walk), walk);
     }
-    const next = isWorkoutNext && minutes >= MIN_MINDFUL_MINUTES ? 'mindfulMinutes' : null;
-    await walkArchive.updateWalk(walkId, { pendingHealthWrite: next, healthSaved: next === null });
-    return next;
+    const end = new Date(walk.startedAt + walk.elapsedMs);
+    return services.healthStore.writeWorkout(routePoints, new Date(walk.startedAt), end, walk);
   }
 
+  /** Each write checks everything again: the user can lock the phone or delete the walk meanwhile. */
   async function exportWalk(walkId: string): Promise<void> {
+    if (!services.appLifecycle.isForeground()) return;
     if (!(await checkWriteAllowed())) {
       return walkArchive.updateWalk(walkId, { pendingHealthWrite: null });
     }
-    if (await writeNextRecord(walkId)) await writeNextRecord(walkId);
+    const record = await walkArchive.loadRecord(walkId);
+    if (!record) return;
+
+    const result = await waitForPromise(
+      { clock: services.clock, timeoutMs: WRITE_TIMEOUT_MS },
+      () => sendPendingWrite(record),
+    );
+    // No toast: a write also times out when the phone suspends the app during it.
+    if (result === 'timedOut') return;
+    if (result === 'failed') {
+      if (!record.walk.healthWriteFailed) toasts.showToast('healthWriteFailed');
+      return walkArchive.updateWalk(walkId, { healthWriteFailed: true });
+    }
+
+    const pendingHealthWrite = getFollowingWrite(record.walk);
+    const healthSaved = pendingHealthWrite === null;
+    await walkArchive.updateWalk(walkId, { pendingHealthWrite, healthSaved });
+    if (!healthSaved) await exportWalk(walkId);
   }
 
-  async function exportAll(): Promise<void> {
-    if (!services.appLifecycle.isForeground()) return;
+  async function exportAllWalks(): Promise<void> {
     for (const walkId of await walkArchive.listPendingHealthWalkIds()) await exportWalk(walkId);
   }
 
   return {
     // A walk that could not be read stays pending until the next call.
-    exportPendingWalks: () => enqueue(exportAll).catch(() => {}),
+    exportPendingWalks: () => enqueue(exportAllWalks).catch(() => {}),
   };
 }

@@ -1,25 +1,21 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { SECOND_MS } from '../model/time';
+import { MINUTE_MS } from '../model/time';
 import type { RestMinutes, WalkRecord } from '../model/walk';
 import type { Services } from '../services';
 import type { CancelTimer } from '../services/clock';
 import type { Unsubscribe } from '../services/subscription';
 import type { Settings } from '../settings/settingsSchema';
-import { getBreathTurn } from './breathCycle';
 import { CueSchedule } from './cueSchedule';
 import { TICK_MS } from './cueTiming';
 import { getCurrentPhase } from './phasePlan';
+import { WalkCheckpoints } from './walkCheckpoints';
 import { WalkFeedback } from './walkFeedback';
 import { WalkSensors } from './walkSensors';
 import type { PauseReason, RestState, WalkState } from './walkState';
 import { WalkTimeline } from './walkTimeline';
 
-const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
-/** Keeps timer jitter from moving a checkpoint to the sixth tick. */
-const TICK_TOLERANCE_MS = TICK_MS / 2;
-
-export interface RunningWalkDependencies {
+interface RunningWalkDependencies {
   services: Services;
   getSettings(): Settings;
   onCheckpoint(): void;
@@ -34,20 +30,19 @@ export class RunningWalk {
   private readonly timeline: WalkTimeline;
   private readonly sensors: WalkSensors;
   private readonly schedule: CueSchedule;
+  private readonly checkpoints: WalkCheckpoints;
   private readonly originMonotonicMs: number;
   private readonly unsubscribeFromHeadphones: Unsubscribe;
   private cancelTicks: CancelTimer | null = null;
   private pauseReason: PauseReason = 'relaunch';
   private restState: RestState | null = null;
-  private lastBreathTurnMs = -1;
-  private lastCheckpointMs = 0;
   private lastState: WalkState | null = null;
 
   constructor(
     private readonly record: WalkRecord,
     private readonly dependencies: RunningWalkDependencies,
   ) {
-    const { services, getSettings } = dependencies;
+    const { services, getSettings, onCheckpoint } = dependencies;
     this.originMonotonicMs = services.clock.getMonotonicMs() - record.walk.elapsedMs;
     this.timeline = new WalkTimeline(record);
     this.sensors = new WalkSensors(record, services, {
@@ -55,6 +50,7 @@ export class RunningWalk {
       onReading: (recordReading) => this.handleReading(recordReading),
     });
     this.schedule = new CueSchedule(record, this.sensors.heartRateMonitor);
+    this.checkpoints = new WalkCheckpoints(record.walk, this.sensors.stepTotal, onCheckpoint);
     this.feedback = new WalkFeedback(services, getSettings, (command) =>
       command === 'pause' ? this.pause('user') : this.resume(),
     );
@@ -68,11 +64,11 @@ export class RunningWalk {
 
   /** Brings the walk, its cues and its published state up to the present. */
   update(): void {
-    if (this.synchronize()) this.updateOutputs();
+    if (this.advanceToPresent()) this.updateOutputs();
   }
 
   pause(reason: PauseReason): void {
-    if (!this.synchronize() || !this.timeline.pause()) return;
+    if (!this.advanceToPresent() || !this.timeline.pause()) return;
     this.pauseReason = reason;
     this.setWalking(false);
     this.feedback.playHaptic('pause');
@@ -80,28 +76,30 @@ export class RunningWalk {
   }
 
   resume(): void {
-    if (!this.synchronize() || !this.timeline.resume()) return;
+    if (!this.advanceToPresent() || !this.timeline.resume()) return;
     this.setWalking(true);
     this.completeAction();
   }
 
   startRest(minutes: RestMinutes): void {
-    const rest = this.synchronize() && this.timeline.startRest(minutes) && this.timeline.rest;
-    if (!rest) return;
-    const startMonotonicMs = this.originMonotonicMs + rest.startMs;
-    this.restState = { startMonotonicMs, durationMs: rest.durationMs };
+    if (!this.advanceToPresent() || !this.timeline.startRest(minutes)) return;
+    const startMonotonicMs = this.originMonotonicMs + this.record.walk.elapsedMs;
+    this.restState = { startMonotonicMs, durationMs: minutes * MINUTE_MS };
     this.pauseReason = 'user';
     this.completeAction();
   }
 
   skipRest(): void {
-    if (this.synchronize() && this.timeline.endRest()) this.completeAction();
+    if (this.advanceToPresent() && this.timeline.endRest()) this.completeAction();
   }
 
   end(): void {
     const wasWalking = this.timeline.isWalking();
-    if (!this.synchronize() || !this.timeline.requestEnd()) return;
-    if (this.timeline.isFinished()) return void this.finish();
+    if (!this.advanceToPresent() || !this.timeline.requestEnd()) return;
+    if (this.timeline.isFinished()) {
+      void this.finishWalk();
+      return;
+    }
     if (wasWalking) this.feedback.stopCue();
     else this.setWalking(true);
     this.completeAction();
@@ -111,12 +109,12 @@ export class RunningWalk {
     return this.dependencies.services.clock.getMonotonicMs() - this.originMonotonicMs;
   }
 
-  /** Advances the timeline to the present. Returns false once the walk has finished. */
-  private synchronize(): boolean {
+  /** Returns false once the walk has finished. */
+  private advanceToPresent(): boolean {
     if (this.timeline.isFinished()) return false;
     this.timeline.advanceTo(this.getElapsedMs());
     this.record.walk.checkpointedAt = this.dependencies.services.clock.getEpochMs();
-    if (this.timeline.isFinished()) void this.finish();
+    if (this.timeline.isFinished()) void this.finishWalk();
     return !this.timeline.isFinished();
   }
 
@@ -133,26 +131,26 @@ export class RunningWalk {
       this.handleTick(),
     );
     this.updateOutputs();
-    void this.saveCheckpoint();
+    this.checkpoints.handleAction();
   }
 
   private handleTick(): void {
-    if (!this.synchronize()) return;
+    if (!this.advanceToPresent()) return;
     this.feedback.audio.handleTick();
     this.updateOutputs();
-    this.saveCheckpointAfter(CHECKPOINT_INTERVAL_MS - TICK_TOLERANCE_MS);
+    this.checkpoints.handleTick();
   }
 
-  /** Readings can arrive during a gap in ticks, and must be checkpointed then too. */
   private handleReading(recordReading: () => void): void {
-    if (!this.synchronize()) return;
+    if (!this.advanceToPresent()) return;
     recordReading();
-    this.saveCheckpointAfter(CHECKPOINT_INTERVAL_MS);
+    this.checkpoints.handleReading();
   }
 
   private updateOutputs(): void {
+    const { rest } = this.timeline;
+    if (rest) this.feedback.playDueBreathHaptic(rest.startMs, this.record.walk.elapsedMs);
     this.playDueCue();
-    this.playDueBreathHaptic();
     this.publishState();
   }
 
@@ -160,16 +158,6 @@ export class RunningWalk {
     if (!this.timeline.isWalking() || this.feedback.isPlayingCue()) return;
     const cue = this.schedule.takeDueCue();
     if (cue) this.feedback.playCue(cue, () => this.update());
-  }
-
-  private playDueBreathHaptic(): void {
-    const { rest } = this.timeline;
-    if (!rest) return;
-    const turn = getBreathTurn(this.record.walk.elapsedMs - rest.startMs);
-    const turnStartMs = rest.startMs + turn.startMs;
-    if (turnStartMs === this.lastBreathTurnMs) return;
-    this.lastBreathTurnMs = turnStartMs;
-    this.feedback.playHaptic(turn.direction);
   }
 
   private publishState(): void {
@@ -191,18 +179,7 @@ export class RunningWalk {
     this.dependencies.onStateChange(state);
   }
 
-  private saveCheckpointAfter(intervalMs: number): void {
-    if (this.record.walk.elapsedMs - this.lastCheckpointMs >= intervalMs)
-      void this.saveCheckpoint();
-  }
-
-  private async saveCheckpoint(): Promise<void> {
-    this.lastCheckpointMs = this.record.walk.elapsedMs;
-    await this.sensors.stepTotal.updateTotal();
-    if (!this.timeline.isFinished()) this.dependencies.onCheckpoint();
-  }
-
-  private async finish(): Promise<void> {
+  private async finishWalk(): Promise<void> {
     this.cancelTicks?.();
     this.unsubscribeFromHeadphones();
     this.sensors.unsubscribe();

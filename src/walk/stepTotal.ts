@@ -1,5 +1,11 @@
+import { waitForPromise } from '../audio/waiting';
+import { SECOND_MS } from '../model/time';
 import type { Walk } from '../model/walk';
-import type { StepCounter, StepInterval } from '../services/stepCounter';
+import type { Services } from '../services';
+import type { StepInterval } from '../services/stepCounter';
+
+/** Checkpoints and the final save wait for the pedometer, which must not be able to block them. */
+const READ_TIMEOUT_MS = 2 * SECOND_MS;
 
 interface CountedInterval {
   interval: StepInterval;
@@ -13,11 +19,11 @@ export class StepTotal {
 
   constructor(
     private readonly walk: Walk,
-    private readonly stepCounter: StepCounter,
+    private readonly services: Pick<Services, 'clock' | 'stepCounter'>,
   ) {}
 
   startCounting(): void {
-    this.currentInterval = { interval: this.stepCounter.startInterval(), stepCount: 0 };
+    this.currentInterval = { interval: this.services.stepCounter.startInterval(), stepCount: 0 };
   }
 
   stopCounting(): void {
@@ -25,10 +31,13 @@ export class StepTotal {
     this.currentInterval = null;
   }
 
-  /** Resolves once `walk.steps` includes every step up to this call. */
+  /** Resolves once `walk.steps` includes every step up to this call, or the reads have timed out. */
   async updateTotal(): Promise<void> {
-    if (this.currentInterval) {
-      const read = this.addNewSteps(this.currentInterval);
+    const { currentInterval } = this;
+    if (currentInterval) {
+      const read = waitForPromise({ clock: this.services.clock, timeoutMs: READ_TIMEOUT_MS }, () =>
+        this.addNewSteps(currentInterval),
+      );
       this.pendingReads = this.pendingReads.then(() => read);
     }
     await this.pendingReads;

@@ -68,9 +68,14 @@ export function createWalkController(dependencies: WalkControllerDependencies): 
     if (settings.getSettings().healthWrite && walk.elapsedMs > 0) {
       walk.pendingHealthWrite = 'workout';
     }
-    const saving = walkArchive.saveEndedWalk(draft, () => shareFinishedWalk(draft.record));
+    let sharing = Promise.resolve();
+    const saving = walkArchive.saveEndedWalk(draft, () => {
+      sharing = shareFinishedWalk(draft.record);
+    });
     publishState({ ...state, status: 'finished', pauseReason: null, rest: null });
+    // Closing stops the background runtime, which the save and the statistics post still need.
     await saving;
+    await sharing;
     await finishedWalk.feedback.close();
   }
 

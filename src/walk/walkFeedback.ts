@@ -5,6 +5,7 @@ import type { HapticKind } from '../services/haptics';
 import type { WalkNotice } from '../services/notifier';
 import type { WatchCommand, WatchDisplay, WatchSession } from '../services/watchCompanion';
 import type { Settings } from '../settings/settingsSchema';
+import { getBreathTurn } from './breathCycle';
 
 /**
  * What the walker perceives without the screen: voice, haptics, the notice and the watch. It also
@@ -15,6 +16,7 @@ export class WalkFeedback {
   private watchSession: WatchSession | null;
   private notice: WalkNotice | null = null;
   private playingCuePromise: Promise<void> | null = null;
+  private lastBreathTurnMs: number | null = null;
   private isReleased = false;
 
   constructor(
@@ -54,6 +56,15 @@ export class WalkFeedback {
     if (!this.getSettings().haptics) return;
     this.services.haptics.playHaptic(kind);
     this.watchSession?.playHaptic(kind);
+  }
+
+  /** Plays once per turn of the breath. Both parameters are elapsed time. */
+  playDueBreathHaptic(restStartMs: number, elapsedMs: number): void {
+    const turn = getBreathTurn(elapsedMs - restStartMs);
+    const turnStartMs = restStartMs + turn.startMs;
+    if (turnStartMs === this.lastBreathTurnMs) return;
+    this.lastBreathTurnMs = turnStartMs;
+    this.playHaptic(turn.direction);
   }
 
   updateDisplay(display: WatchDisplay): void {

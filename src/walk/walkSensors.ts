@@ -29,7 +29,7 @@ export class WalkSensors {
     private readonly host: SensorHost,
   ) {
     this.heartRateMonitor = new HeartRateMonitor(record);
-    this.stepTotal = new StepTotal(record.walk, services.stepCounter);
+    this.stepTotal = new StepTotal(record.walk, services);
     this.routeFilter = new RouteFilter(record);
   }
 

@@ -87,7 +87,7 @@ export class WalkTimeline {
     const runsClosing = this.canRunClosing();
     walk.endRequestMs ??= walk.phaseClockMs;
     if (runsClosing) {
-      this.resume();
+      if (walk.status === 'paused') this.logEvent('resume');
       this.updateWalkingStatus();
     } else {
       this.finish();
@@ -116,9 +116,10 @@ export class WalkTimeline {
   }
 
   private finishAtPauseStart(): void {
-    const { walk, phaseSpans, heartSamples } = this.record;
-    walk.elapsedMs = phaseSpans.at(-1)?.endMs ?? 0;
+    const { walk, events, heartSamples } = this.record;
+    walk.elapsedMs = events.findLast(({ type }) => type === 'pause')?.atMs ?? 0;
     this.record.heartSamples = heartSamples.filter(({ tMs }) => tMs <= walk.elapsedMs);
+    walk.hadWatch = this.record.heartSamples.length > 0;
     this.finish();
   }
 

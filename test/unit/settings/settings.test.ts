@@ -3,10 +3,14 @@ import { parseSettingsRecord } from '../../../src/settings/settingsRecord';
 import { DEFAULT_SETTINGS } from '../../../src/settings/settingsSchema';
 import { createToasts } from '../../../src/toasts/toasts';
 import { createFakeKeyValueStore } from '../../fakes/fakeSystem';
+import { createVirtualClock } from '../../fakes/virtualClock';
+import { MINUTE } from '../../support/walkHarness';
 
 async function loadSettings(keyValueStore = createFakeKeyValueStore()) {
   const toasts = createToasts();
-  return { keyValueStore, toasts, settings: await loadSettingsController(keyValueStore, toasts) };
+  const clock = createVirtualClock();
+  const settings = await loadSettingsController({ keyValueStore, clock }, toasts);
+  return { keyValueStore, clock, toasts, settings };
 }
 
 const reloadSettings = async (keyValueStore) =>
@@ -57,23 +61,66 @@ test('the open length survives a relaunch', async () => {
   expect((await reloadSettings(keyValueStore)).lastLength).toBeNull();
 });
 
-test('a refused write shows a toast', async () => {
-  const { settings, keyValueStore, toasts } = await loadSettings();
-  keyValueStore.isFull = true;
-  settings.updateSettings({ haptics: false });
-  await reloadSettings(keyValueStore);
+test.each([{}, { haptics: true }, { heartSensor: { id: 'strap', name: 'Strap' } }])(
+  'the update %j, which changes nothing, writes nothing',
+  async (changes) => {
+    const { settings, keyValueStore } = await loadSettings();
+    settings.updateSettings({ heartSensor: { id: 'strap', name: 'Strap' } });
+    const setItem = jest.spyOn(keyValueStore, 'setItem');
+    settings.updateSettings(changes);
 
-  expect(toasts.store.getState().queue).toEqual(['settingsNotSaved']);
-});
+    expect(setItem).not.toHaveBeenCalled();
+  },
+);
 
-test('a refused change is stored by the next write', async () => {
-  const { settings, keyValueStore } = await loadSettings();
-  keyValueStore.isFull = true;
-  settings.updateSettings({ haptics: false });
-  keyValueStore.isFull = false;
-  settings.updateSettings({ hrUpper: 130 });
+describe('a change that storage refuses', () => {
+  async function makeRefusedChange() {
+    const loaded = await loadSettings();
+    loaded.keyValueStore.isFull = true;
+    loaded.settings.updateSettings({ analytics: false });
+    await loaded.clock.advanceBy(0);
+    return loaded;
+  }
 
-  expect((await reloadSettings(keyValueStore)).haptics).toBe(false);
+  test('shows a toast', async () => {
+    expect((await makeRefusedChange()).toasts.store.getState().queue).toEqual(['settingsNotSaved']);
+  });
+
+  test('shows no further toast while its retries fail', async () => {
+    const { toasts, clock } = await makeRefusedChange();
+    toasts.dismissToast('settingsNotSaved');
+    await clock.advanceBy(MINUTE);
+
+    expect(toasts.store.getState().queue).toEqual([]);
+  });
+
+  test.each([{ hrUpper: 130 }, { analytics: false }])(
+    'is stored by the update %j',
+    async (changes) => {
+      const { settings, keyValueStore } = await makeRefusedChange();
+      keyValueStore.isFull = false;
+      settings.updateSettings(changes);
+
+      expect((await reloadSettings(keyValueStore)).analytics).toBe(false);
+    },
+  );
+
+  test('is stored without another update once there is space', async () => {
+    const { keyValueStore, clock } = await makeRefusedChange();
+    await clock.advanceBy(MINUTE);
+    keyValueStore.isFull = false;
+    await clock.advanceBy(MINUTE);
+
+    expect((await reloadSettings(keyValueStore)).analytics).toBe(false);
+  });
+
+  test('leaves no retry timer once it is stored', async () => {
+    const { settings, keyValueStore, clock } = await makeRefusedChange();
+    keyValueStore.isFull = false;
+    settings.updateSettings({ hrUpper: 130 });
+
+    expect(clock.getTimerCount()).toBe(0);
+  });
 });
 
 test('a reset forgets the paired sensor', async () => {

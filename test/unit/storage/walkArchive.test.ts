@@ -1,3 +1,4 @@
+import { createWalkDraft } from '../../../src/storage/walkDraft';
 import { createStraightRoute } from '../../support/routes';
 import {
   getToasts,
@@ -8,6 +9,7 @@ import {
   SECOND,
   startWalk,
 } from '../../support/walkHarness';
+import { createEndedRecord } from '../../support/walkRecords';
 
 async function recordWalk(phone) {
   const { walkController } = phone.application;
@@ -71,6 +73,20 @@ test('a running walk is not listed', async () => {
   const phone = await startWalk();
 
   expect(await phone.application.walkArchive.listWalks(10)).toEqual([]);
+});
+
+test('an update without fields leaves the walk saved', async () => {
+  const phone = await launchPhone();
+  await phone.application.walkArchive.updateWalk(await recordWalk(phone), {});
+
+  expect(getUnsavedIds(phone)).toEqual([]);
+});
+
+test('a checkpoint that runs after the end leaves the final write to saveEndedWalk', async () => {
+  const phone = await launchPhone();
+  await phone.application.walkArchive.saveCheckpoint(createWalkDraft(createEndedRecord()));
+
+  expect(countRows(phone, 'Walk')).toBe(0);
 });
 
 describe('a note', () => {
@@ -140,6 +156,17 @@ describe('a walk that storage still refuses at its end', () => {
     phone.services.database.isFull = false;
     expect(await walkArchive.retryWrites()).toBe(true);
     expect(getUnsavedIds(phone)).toEqual([]);
+  });
+
+  test('is retried without waiting for its statistics post', async () => {
+    const { phone, walkArchive } = await recordUnsavedWalk();
+    phone.services.statisticsClient.postStatistics = () => new Promise(() => {});
+    phone.services.database.isFull = false;
+    const onResult = jest.fn();
+    walkArchive.retryWrites().then(onResult);
+    await phone.services.clock.advanceBy(0);
+
+    expect(onResult).toHaveBeenCalledWith(true);
   });
 
   test('is stored with the mood that was chosen meanwhile', async () => {

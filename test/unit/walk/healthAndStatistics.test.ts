@@ -86,6 +86,46 @@ describe('a walk that ends in the background', () => {
   });
 });
 
+describe('the mindful write, after a workout write during which', () => {
+  async function completeWalkWithChange(applyChange) {
+    const phone = await launchPhone();
+    phone.services.healthStore.beforeWrite = async (method) => {
+      if (method === 'writeWorkout') applyChange(phone);
+    };
+    await completeWalk(phone);
+    return phone;
+  }
+
+  test('the phone was locked, waits for the foreground', async () => {
+    const phone = await completeWalkWithChange(({ services }) =>
+      services.appLifecycle.setForeground(false),
+    );
+    expect(getCalledMethods(phone)).toEqual(['writeWorkout']);
+
+    await returnToForeground(phone);
+    expect(getCalledMethods(phone)).toEqual(['writeWorkout', 'writeMindfulMinutes']);
+  });
+
+  test('healthWrite was turned off, is dropped', async () => {
+    const phone = await completeWalkWithChange(({ application }) =>
+      application.settings.updateSettings({ healthWrite: false }),
+    );
+
+    expect(getCalledMethods(phone)).toEqual(['writeWorkout']);
+  });
+});
+
+test('a health write that never settles does not block the next walk', async () => {
+  const phone = await launchPhone();
+  const { healthStore } = phone.services;
+  healthStore.beforeWrite = () => new Promise(() => {});
+  await completeWalk(phone);
+  healthStore.beforeWrite = async () => {};
+  await completeWalk(phone);
+
+  expect((await readLastRecord(phone)).walk.healthSaved).toBe(true);
+});
+
 describe('without the health permission', () => {
   async function completeWalkWithStatus(status) {
     const phone = await launchPhone();

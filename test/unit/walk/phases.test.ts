@@ -149,6 +149,12 @@ describe('a walk left on Pause', () => {
     expect(selectSpans(output, 'closing')).toEqual([]);
   });
 
+  test('finishes as of the last pause, even when no time was walked before it', async () => {
+    const actions = [pause, resumeAt(5 * MINUTE), { atMs: 5 * MINUTE, type: 'pause' }];
+
+    expect((await simulateWalk({ plannedMinutes: 10, actions })).walk.elapsedMs).toBe(5 * MINUTE);
+  });
+
   test('for just under 30 min can be resumed', async () => {
     const actions = [pause, resumeAt(34 * MINUTE - 1)];
 
@@ -170,5 +176,12 @@ describe('a walk left on Pause', () => {
     const output = await simulateWalk({ plannedMinutes: 10, actions: [pause], heartSamples });
 
     expect(output.heartSamples).toMatchObject([{ tMs: MINUTE }]);
+  });
+
+  test('does not set hadWatch for samples that it does not keep', async () => {
+    const heartSamples = [{ tMs: 10 * MINUTE, bpm: 80 }];
+    const output = await simulateWalk({ plannedMinutes: 10, actions: [pause], heartSamples });
+
+    expect(output.walk.hadWatch).toBe(false);
   });
 });

@@ -67,6 +67,30 @@ describe('a walk that is killed at 3:03 and resumed', () => {
   });
 });
 
+describe('a station cue that is due but has not played when the walk is killed', () => {
+  // An action runs before the tick of the same millisecond, so the pause precedes the cue.
+  const simulateKillAt = (atMs) =>
+    simulateWalk({
+      plannedMinutes: 20,
+      actions: [{ atMs, type: 'pause' }, killAt(atMs, SECOND), resumeAt(atMs + 5 * SECOND)],
+    });
+
+  test.each([
+    [615_000, [620_000, 680_000]],
+    [675_000, [615_000, 680_000]],
+  ])('at %i ms plays on resume', async (atMs, expectedTimes) => {
+    expect(getEventTimes(await simulateKillAt(atMs), 'stationCue')).toEqual(expectedTimes);
+  });
+});
+
+test('a station cue that played just before a kill is not repeated', async () => {
+  const actions = [killAt(616_000, SECOND), resumeAt(620_000)];
+
+  expect(getEventTimes(await simulateWalk({ plannedMinutes: 20, actions }), 'stationCue')).toEqual([
+    615_000, 680_000,
+  ]);
+});
+
 test('a recovered walk shows the sentence that it had', async () => {
   const phone = await startWalk();
   await phone.services.clock.advanceBy(MINUTE);

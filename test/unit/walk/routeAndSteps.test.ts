@@ -1,7 +1,14 @@
 import { projectRoute } from '../../../src/walk/routeProjection';
 import { createRouteThumbnail } from '../../../src/walk/routeThumbnail';
 import { createFix, createStraightRoute } from '../../support/routes';
-import { MINUTE, readLastRecord, SECOND, simulateWalk, startWalk } from '../../support/walkHarness';
+import {
+  launchPhone,
+  MINUTE,
+  readLastRecord,
+  SECOND,
+  simulateWalk,
+  startWalk,
+} from '../../support/walkHarness';
 
 describe('300 m moved in a pause', () => {
   const scenario = {
@@ -105,6 +112,31 @@ describe('steps', () => {
 
   test('are unknown, not 0, without a pedometer', async () => {
     expect((await simulateWalk({ plannedMinutes: 10 })).walk.steps).toBeNull();
+  });
+});
+
+describe('with a pedometer that never responds', () => {
+  async function startWalkWithHangingPedometer() {
+    const phone = await launchPhone();
+    phone.services.stepCounter.startInterval = () => ({
+      readStepCount: () => new Promise(() => {}),
+    });
+    phone.application.walkController.startWalk(10, 'normal');
+    return phone;
+  }
+
+  test('the walk is still checkpointed', async () => {
+    const phone = await startWalkWithHangingPedometer();
+    await phone.services.clock.advanceBy(60_000);
+
+    expect((await readLastRecord(phone)).walk.elapsedMs).toBeGreaterThanOrEqual(55_000);
+  });
+
+  test('the walk still finishes', async () => {
+    const phone = await startWalkWithHangingPedometer();
+    await phone.services.clock.advanceBy(11 * MINUTE);
+
+    expect((await readLastRecord(phone)).walk.status).toBe('finished');
   });
 });
 
