@@ -5,7 +5,9 @@ import { createScenarioSteps, type ScenarioStep } from './scenarioSteps';
 import { SimulatedPhone } from './simulatedPhone';
 
 /** Longer than any walk can last after its last input, unless it is open and still walking. */
-const MAX_SETTLING_MS = 90 * MINUTE_MS;
+const MAX_REMAINING_MS = 90 * MINUTE_MS;
+/** Fixed, so that one scenario always gives the same output. */
+const WALK_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Starts the walk at monotonic time 0, and runs `steps` and then every remaining timer. */
 export async function runSteps(
@@ -20,7 +22,7 @@ export async function runSteps(
     await clock.advanceUntil(step.atMs);
     await step.run(phone);
   }
-  await clock.advanceBy(MAX_SETTLING_MS);
+  await clock.advanceBy(MAX_REMAINING_MS);
 }
 
 function formatOutput(phone: SimulatedPhone, record: WalkRecord) {
@@ -48,16 +50,15 @@ function formatOutput(phone: SimulatedPhone, record: WalkRecord) {
   };
 }
 
-export type SimulationOutput = ReturnType<typeof formatOutput>;
+type SimulationOutput = ReturnType<typeof formatOutput>;
 
 export async function runScenario(scenario: Scenario): Promise<SimulationOutput> {
   const phone = new SimulatedPhone({ seed: scenario.seed, settings: scenario.settings });
+  phone.services.randomSource.createUuid = () => WALK_ID;
   try {
     await runSteps(phone, scenario, createScenarioSteps(scenario));
     const [record] = await phone.readStoredRecords();
-    if (!record) {
-      throw new ScenarioError('actions: a kill during failWrites left no checkpoint of the walk');
-    }
+    if (!record) throw new Error('the checkpoint at Start stored no walk');
     if (record.walk.endedAt === null) {
       throw new ScenarioError('actions: plannedMinutes is null, and no "end" action ends the walk');
     }

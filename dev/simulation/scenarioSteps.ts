@@ -44,10 +44,20 @@ function applyAction(action: ScenarioAction, phone: SimulatedPhone): void {
     case 'kill':
       return phone.kill();
     case 'failWrites':
-      return void (phone.services.database.isFull = true);
+      phone.services.database.isFull = true;
+      return;
     case 'shiftWallClock':
       return phone.services.clock.shiftWallClock(action.offsetMs);
   }
+}
+
+/** A negative `tMs` is a cached reading from before the walk, which arrives at Start. */
+function createReadingStep(
+  tMs: number,
+  emitReading: (phone: SimulatedPhone, ageMs: number) => void,
+): ScenarioStep {
+  const atMs = Math.max(tMs, 0);
+  return { atMs, run: (phone) => emitReading(phone, atMs - tMs) };
 }
 
 /** In time order. At one time, a fault ends first, then actions run, then fixes and samples. */
@@ -59,15 +69,12 @@ export function createScenarioSteps(scenario: Scenario): ScenarioStep[] {
       { atMs: action.atMs, run: (phone) => applyAction(action, phone) },
       ...('durationMs' in action ? [createFaultEndStep(action, actions)] : []),
     ]),
-    ...routePoints.map(({ tMs, ...position }): ScenarioStep => {
-      // A negative time is a cached fix from before the walk, which arrives at Start.
-      const atMs = Math.max(tMs, 0);
-      return { atMs, run: (phone) => phone.emitFix(position, atMs - tMs) };
-    }),
-    ...heartSamples.map((sample): ScenarioStep => ({
-      atMs: sample.tMs,
-      run: (phone) => phone.emitHeartSample(sample),
-    })),
+    ...routePoints.map(({ tMs, ...position }) =>
+      createReadingStep(tMs, (phone, ageMs) => phone.emitFix(position, ageMs)),
+    ),
+    ...heartSamples.map(({ tMs, bpm }) =>
+      createReadingStep(tMs, (phone, ageMs) => phone.services.heartFeed.emitBpm(bpm, ageMs)),
+    ),
   ];
   return steps.sort((a, b) => a.atMs - b.atMs);
 }

@@ -7,7 +7,7 @@ import type {
   UtteranceListener,
 } from '../../src/services/speechSynthesizer';
 
-export const FAKE_SPEECH_DURATION_MS = 3000;
+const FAKE_SPEECH_DURATION_MS = 3000;
 
 export const KOREAN_VOICE: SpeechVoice = {
   id: 'ko-kr-x-ism-local',

@@ -20,7 +20,6 @@ export interface VirtualClock extends Clock {
   /** Intervals skip their periods for `durationMs`. Timeouts still fire. */
   suspendTicks(durationMs: number): void;
   shiftWallClock(offsetMs: number): void;
-  setUtcOffsetMinutes(minutes: number): void;
   cancelAllTimers(): void;
   getTimerCount(): number;
   getTickCount(): number;
@@ -30,7 +29,6 @@ export function createVirtualClock(): VirtualClock {
   const timers = new Set<Timer>();
   let nowMs = 0;
   let epochOriginMs = INITIAL_EPOCH_MS;
-  let utcOffsetMinutes = SEOUL_UTC_OFFSET_MINUTES;
   let suspendedUntilMs = 0;
   let tickCount = 0;
 
@@ -69,7 +67,7 @@ export function createVirtualClock(): VirtualClock {
   return {
     getMonotonicMs: () => nowMs,
     getEpochMs: () => epochOriginMs + nowMs,
-    getUtcOffsetMinutes: () => utcOffsetMinutes,
+    getUtcOffsetMinutes: () => SEOUL_UTC_OFFSET_MINUTES,
     startInterval: (periodMs, callback) =>
       addTimer({ dueMs: nowMs + periodMs, periodMs, callback }),
     startTimeout: (delayMs, callback) =>
@@ -84,9 +82,6 @@ export function createVirtualClock(): VirtualClock {
     },
     shiftWallClock(offsetMs) {
       epochOriginMs += offsetMs;
-    },
-    setUtcOffsetMinutes(minutes) {
-      utcOffsetMinutes = minutes;
     },
     cancelAllTimers: () => timers.clear(),
     getTimerCount: () => timers.size,

@@ -43,9 +43,55 @@ test.each([
   ['routePoints.0.lat', { routePoints: [{ tMs: 0, lat: '37', lon: 127 }] }],
   ['actions.0.type', { actions: [{ atMs: 0, type: 'jump' }] }],
   ['actions.0.minutes', { actions: [{ atMs: 0, type: 'rest', minutes: 4 }] }],
+  ['action', { action: [{ atMs: 0, type: 'end' }] }],
+  ['heartRate', { heartRate: [{ tMs: 0, bpm: 140 }] }],
+  ['setings', { setings: { hrUpper: 130 } }],
+  ['Spacing', { Spacing: 'sparse' }],
   ['actions.0.durationMs', { actions: [{ atMs: 0, type: 'kill' }] }],
 ])('an invalid %s is named', (field, fields) => {
   expect(() => parseScenario({ plannedMinutes: 10, ...fields })).toThrow(`${field}:`);
+});
+
+test('metadata of any type is accepted', () => {
+  const metadata = { source: 'a.gpx', license: 'MIT', speed: 2, tags: [], device: { os: 'iOS' } };
+
+  expect(parseScenario({ plannedMinutes: 10, ...metadata })).toEqual(
+    parseScenario({ plannedMinutes: 10 }),
+  );
+});
+
+test('names the ignored keys on stderr, except for source and license', () => {
+  expect(runCommand('{"plannedMinutes": 10, "source": "a.gpx", "sead": 7}')).toMatchObject({
+    status: 0,
+    stderr: 'Ignored top-level keys: sead\n',
+  });
+});
+
+test('one scenario gives the same output again', async () => {
+  expect(await simulateWalk({ plannedMinutes: 10 })).toEqual(
+    await simulateWalk({ plannedMinutes: 10 }),
+  );
+});
+
+test('a heart sample from before Start is dropped by the walk', async () => {
+  const heartSamples = [-1000, 1000].map((tMs) => ({ tMs, bpm: 80 }));
+
+  expect((await simulateWalk({ plannedMinutes: 10, heartSamples })).heartSamples).toMatchObject([
+    { tMs: 1000 },
+  ]);
+});
+
+test('heart samples still count after a wall clock shift lengthened the downtime', async () => {
+  const actions = [
+    { atMs: 60_000, type: 'kill', durationMs: 10_000 },
+    { atMs: 65_000, type: 'shiftWallClock', offsetMs: 600_000 },
+    { atMs: 70_000, type: 'resume' },
+  ];
+  const heartSamples = [{ tMs: 80_000, bpm: 80 }];
+
+  expect(
+    (await simulateWalk({ plannedMinutes: 10, actions, heartSamples })).heartSamples,
+  ).toMatchObject([{ tMs: 680_000 }]);
 });
 
 test('an open walk that nothing ends is an invalid scenario', async () => {
