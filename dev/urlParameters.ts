@@ -18,7 +18,7 @@ const allPermissionsSchema = v.object({
 
 const setupSchema = v.object({
   onboarding: v.optional(v.picklist(['done', 'pending'])),
-  history: v.optional(v.picklist(['sample', 'long', 'empty'])),
+  history: v.optional(v.union([v.literal('sample'), v.pipe(v.string(), v.digits(), v.toNumber())])),
   settings: v.optional(v.pipe(v.string(), v.parseJson(), v.partial(settingsSchema))),
 });
 

@@ -50,8 +50,8 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
     conditions: { storage: 'Storage', healthStore: 'Health store' },
     actions: {
       'Sample history': (frame) => frame.relaunch({ history: 'sample', onboarding: 'done' }),
-      'Long history': (frame) => frame.relaunch({ history: 'long', onboarding: 'done' }),
-      'No history': (frame) => frame.relaunch({ history: 'empty' }),
+      'Long history': (frame) => frame.relaunch({ history: '120', onboarding: 'done' }),
+      'No history': (frame) => frame.relaunch({ history: '0' }),
       'Repeat onboarding': (frame) =>
         frame.relaunch({ onboarding: 'pending', permissions: 'requestable' }),
     },

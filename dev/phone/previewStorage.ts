@@ -38,7 +38,7 @@ export async function applySetup(
   { history, onboarding, settings }: Setup,
   clock: Clock,
 ): Promise<void> {
-  if (history) await replaceHistory(createSampleHistory(history, clock));
+  if (history !== undefined) await replaceHistory(createSampleHistory(history, clock));
   if (!onboarding && !settings) return;
   const record = serializeSettingsRecord({
     ...parseSettingsRecord(await AsyncStorage.getItem(SETTINGS_KEY)),

@@ -4,7 +4,6 @@ import type { Setup } from '../urlParameters';
 import { createSampleRecord, type SampleWalk } from './sampleWalk';
 
 const ALL_SENSORS = ['route', 'steps', 'heartRate'] as const;
-const LONG_HISTORY_EXTRA_WALK_COUNT = 120;
 
 /** One walk for each state of Report and History, newest first. */
 const SAMPLE_WALKS: readonly SampleWalk[] = [
@@ -69,21 +68,20 @@ const SAMPLE_WALKS: readonly SampleWalk[] = [
 function createOlderWalk(index: number): SampleWalk {
   return {
     id: `older-${index}`,
-    daysAgo: 45 + 3 * index,
+    daysAgo: 45 + index,
     startTime: [7 + ((5 * index) % 13), (17 * index) % 60],
     plannedMinutes: WALK_LENGTHS[index % WALK_LENGTHS.length] ?? null,
     sensors: ['route', 'steps'],
   };
 }
 
+/** A numeric `history` is a walk count: the sample walks, then one older walk a day. */
 export function createSampleHistory(
   history: NonNullable<Setup['history']>,
   clock: Clock,
 ): WalkRecord[] {
-  if (history === 'empty') return [];
-  const olderWalkCount = history === 'long' ? LONG_HISTORY_EXTRA_WALK_COUNT : 0;
-  const olderWalks = Array.from({ length: olderWalkCount }, (_, index) => createOlderWalk(index));
-  return [...SAMPLE_WALKS, ...olderWalks].map((sample, index) =>
-    createSampleRecord(sample, index, clock),
+  const walkCount = history === 'sample' ? SAMPLE_WALKS.length : history;
+  return Array.from({ length: walkCount }, (_, index) =>
+    createSampleRecord(SAMPLE_WALKS[index] ?? createOlderWalk(index), index, clock),
   );
 }

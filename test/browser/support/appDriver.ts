@@ -44,10 +44,15 @@ export class AppDriver {
   }
 
   async launch(path = '/', parameters: UrlParameters = {}) {
+    await this.openPage(path, parameters);
+    await this.waitForLaunch();
+  }
+
+  /** Resolves when the page has loaded, which is before the app has started. */
+  async openPage(path = '/', parameters: UrlParameters = {}) {
     const query = { ...DEFAULT_PARAMETERS, language: this.language, ...parameters };
     await this.waitForDatabase();
     await this.page.goto(`${path}?${new URLSearchParams(query)}`);
-    await this.waitForLaunch();
   }
 
   /** Like a kill between two writes, and a relaunch: stored data and conditions remain. */
