@@ -22,31 +22,29 @@ export async function loadSettingsController(
   { clock, keyValueStore }: Pick<Services, 'clock' | 'keyValueStore'>,
   toasts: Toasts,
 ): Promise<SettingsController> {
-  const storedSettings = parseSettingsRecord(await keyValueStore.getItem(SETTINGS_KEY));
-  const store = createStore<Settings>(() => storedSettings);
+  /** The record that is stored or being written; `null` when there is none or a write failed. */
+  let writtenJson = await keyValueStore.getItem(SETTINGS_KEY);
   let cancelRetry: CancelTimer | null = null;
-
-  const serializeSettings = () => serializeSettingsRecord(store.getState());
+  const store = createStore<Settings>(() => parseSettingsRecord(writtenJson));
 
   async function saveSettings(onFailure?: () => void): Promise<void> {
+    const json = serializeSettingsRecord(store.getState());
+    if (json === writtenJson) return;
+    writtenJson = json;
     cancelRetry?.();
     cancelRetry = null;
     try {
-      await keyValueStore.setItem(SETTINGS_KEY, serializeSettings());
+      await keyValueStore.setItem(SETTINGS_KEY, json);
     } catch {
+      writtenJson = null;
       cancelRetry ??= clock.startTimeout(RETRY_DELAY_MS, () => void saveSettings());
       onFailure?.();
     }
   }
 
   function updateSettings(changes: Partial<Settings>): void {
-    const changedJson = serializeSettingsRecord({ ...store.getState(), ...changes });
-    if (changedJson !== serializeSettings()) {
-      store.setState(changes);
-      void saveSettings(() => toasts.showToast('settingsNotSaved'));
-    } else if (cancelRetry) {
-      void saveSettings();
-    }
+    store.setState(changes);
+    void saveSettings(() => toasts.showToast('settingsNotSaved'));
   }
 
   function resetSettings(): void {

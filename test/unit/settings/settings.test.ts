@@ -73,6 +73,14 @@ test.each([{}, { haptics: true }, { heartSensor: { id: 'strap', name: 'Strap' } 
   },
 );
 
+test('a change that is undone before its write ends is not kept', async () => {
+  const { settings, keyValueStore } = await loadSettings();
+  settings.updateSettings({ haptics: false });
+  settings.updateSettings({ haptics: true });
+
+  expect((await reloadSettings(keyValueStore)).haptics).toBe(true);
+});
+
 describe('a change that storage refuses', () => {
   async function makeRefusedChange() {
     const loaded = await loadSettings();
