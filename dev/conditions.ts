@@ -34,7 +34,7 @@ export const CONDITION_VALUES = {
 export type ConditionName = keyof typeof CONDITION_VALUES;
 export type Conditions = { [Name in ConditionName]: (typeof CONDITION_VALUES)[Name][number] };
 
-export const DEFAULT_CONDITIONS = Object.fromEntries(
+const DEFAULT_CONDITIONS = Object.fromEntries(
   Object.entries(CONDITION_VALUES).map(([name, values]) => [name, values[0]]),
 ) as Conditions;
 

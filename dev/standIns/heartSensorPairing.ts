@@ -28,7 +28,6 @@ export const STAND_IN_SEARCH_MS = 6 * SECOND_MS;
 export const STAND_IN_CONNECTION_MS = 2 * SECOND_MS;
 
 export interface StandInPairing extends HeartSensorPairing {
-  getSituation(): PairingSituation;
   /** Applies to the next search or connection. The default is `sensorsNearby`. */
   setSituation(situation: PairingSituation): void;
 }
@@ -53,7 +52,6 @@ export function createStandInPairing(clock: Clock): StandInPairing {
   let situation: PairingSituation = 'sensorsNearby';
 
   return {
-    getSituation: () => situation,
     setSituation(nextSituation) {
       situation = nextSituation;
     },

@@ -4,9 +4,10 @@ import type { CancelTimer, Clock } from '../../src/services/clock';
 import type { HeartFeed, HeartFeedOptions } from '../../src/services/heartFeed';
 
 export interface ScriptedHeartFeed extends HeartFeed {
-  getBpm(): number | null;
   /** Emits `bpm` once a second, first after one second. `null` is no watch, the default. */
   setBpm(bpm: number | null): void;
+  /** Emits a sample that was taken `ageMs` ago, dated by its age as the real feed dates it. */
+  emitBpm(bpm: number, ageMs: number): void;
   emitSample(sample: HeartSample): void;
   getSubscriberCount(): number;
 }
@@ -21,11 +22,14 @@ export function createScriptedHeartFeed(clock: Clock): ScriptedHeartFeed {
   let bpm: number | null = null;
   let cancelInterval: CancelTimer | null = null;
 
-  function emitSteadySample(): void {
-    if (bpm === null) return;
+  function emitBpm(sampleBpm: number, ageMs: number): void {
     for (const { options, onSample } of subscribers) {
-      onSample({ tMs: options.convertToElapsedMs(clock.getEpochMs()), bpm });
+      onSample({ tMs: options.convertToElapsedMs(clock.getEpochMs() - ageMs), bpm: sampleBpm });
     }
+  }
+
+  function emitSteadySample(): void {
+    if (bpm !== null) emitBpm(bpm, 0);
   }
 
   function updateInterval(): void {
@@ -47,11 +51,11 @@ export function createScriptedHeartFeed(clock: Clock): ScriptedHeartFeed {
         updateInterval();
       };
     },
-    getBpm: () => bpm,
     setBpm(nextBpm) {
       bpm = nextBpm;
       updateInterval();
     },
+    emitBpm,
     emitSample(sample) {
       for (const { onSample } of subscribers) onSample(sample);
     },

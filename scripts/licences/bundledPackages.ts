@@ -2,8 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
-const EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/licences');
+import { REPOSITORY_DIRECTORY } from '../commands';
+
+const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/licences');
 /** Greedy, so that it matches the innermost package of a nested path. */
 const PACKAGE_DIRECTORY = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 
@@ -15,7 +16,7 @@ export function listBundledPackageDirectories(): string[] {
   execFileSync(
     'npx',
     ['expo', 'export', '--source-maps', '--no-bytecode', '--output-dir', EXPORT_DIRECTORY],
-    { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
+    { cwd: REPOSITORY_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
   );
   return readdirSync(EXPORT_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => fileName.endsWith('.map'))

@@ -4,12 +4,12 @@ import { format, resolveConfig } from 'prettier';
 
 import { dependencies } from '../../package.json';
 import type { LicenceCatalog, LicenceGroup } from '../../src/screens/information/licenceTypes';
+import { REPOSITORY_DIRECTORY } from '../commands';
 import { getFontLicencePath, TYPEFACES } from '../fonts/fontCatalog';
 import { listBundledPackageDirectories } from './bundledPackages';
 import { parseLicenceText, readPackageLicence, type LicensedWork } from './licenceFiles';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/screens/information/licenceCatalog.json');
+const OUTPUT_PATH = path.join(REPOSITORY_DIRECTORY, 'src/screens/information/licenceCatalog.json');
 
 function getDistinctValues(values: string[]): string[] {
   return [...new Set(values)].sort();
@@ -25,7 +25,7 @@ function readFontLicences(): LicensedWork[] {
 
 /** Lucide's licence file has a second part for the icons that it derives from Feather. */
 function readIconLicences(): LicensedWork[] {
-  const licencePath = path.join(PROJECT_DIRECTORY, 'node_modules/lucide-react-native/LICENSE');
+  const licencePath = path.join(REPOSITORY_DIRECTORY, 'node_modules/lucide-react-native/LICENSE');
   const [lucideText = '', featherText = ''] = readFileSync(licencePath, 'utf8').split('\n---\n');
   return [
     { name: 'Lucide', licenceId: 'ISC', ...parseLicenceText(lucideText) },
@@ -44,7 +44,7 @@ function splitCombinedLicences(work: LicensedWork): LicensedWork[] {
 function readLibraryLicences(): LicensedWork[] {
   const directDirectories = Object.keys(dependencies).map((name) => `node_modules/${name}`);
   return getDistinctValues([...directDirectories, ...listBundledPackageDirectories()])
-    .map((directory) => readPackageLicence(path.join(PROJECT_DIRECTORY, directory)))
+    .map((directory) => readPackageLicence(path.join(REPOSITORY_DIRECTORY, directory)))
     .flatMap(splitCombinedLicences);
 }
 

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { CUES } from '../../src/content/cues';
 import { listForeignModules, PLATFORM_MODULES } from './checkLinkedModules';
-import { type Platform, REPOSITORY_DIRECTORY, runPackageBinary } from './commands';
+import { type Platform, REPOSITORY_DIRECTORY, runPackageBinary } from '../commands';
 
 interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import type { Platform } from './commands';
+import type { Platform } from '../commands';
 import { listLinkedModules } from './nativeProject';
 
 const SHARED_MODULES = [

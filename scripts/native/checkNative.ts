@@ -8,7 +8,7 @@ import { checkIosProject } from './checkIosProject';
 import { checkLinkedModules } from './checkLinkedModules';
 import { checkKotlinSyntax, checkSwiftSyntax } from './checkSyntax';
 import { checkWatchTarget } from './checkWatchTarget';
-import { PLATFORMS } from './commands';
+import { PLATFORMS } from '../commands';
 import { generateNativeProject } from './nativeProject';
 
 /** Reports a failure instead of throwing it, so that one run shows every failing check. */

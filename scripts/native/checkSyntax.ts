@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { Language, type Node, Parser } from 'web-tree-sitter';
 
-import { REPOSITORY_DIRECTORY, runCommand } from './commands';
+import { REPOSITORY_DIRECTORY, runCommand } from '../commands';
 
 const SOURCE_DIRECTORIES = ['modules', 'targets'];
 

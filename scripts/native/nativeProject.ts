@@ -1,7 +1,7 @@
 import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type Platform, REPOSITORY_DIRECTORY, runPackageBinary } from './commands';
+import { type Platform, REPOSITORY_DIRECTORY, runPackageBinary } from '../commands';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeNotifier } from '../../dev/standIns/fakeNotifier';
 import { createStandInPairing } from '../../dev/standIns/heartSensorPairing';
+import { createScriptedHeartFeed } from '../../dev/standIns/scriptedHeartFeed';
 import type { Services } from '../../src/services';
 import { createFakeAudioOutput } from './fakeAudioOutput';
 import { createFakeHealthStore } from './fakeHealthStore';
-import { createFakeHeartFeed } from './fakeHeartFeed';
 import {
   createFakeHaptics,
   createFakeMusicLauncher,
@@ -38,7 +38,7 @@ function createProcessServices(clock: VirtualClock) {
     audioOutput: createFakeAudioOutput(clock),
     backgroundRuntime: createFakeBackgroundRuntime(),
     haptics: createFakeHaptics(clock),
-    heartFeed: createFakeHeartFeed(clock),
+    heartFeed: createScriptedHeartFeed(clock),
     heartSensorPairing: createStandInPairing(clock),
     locationFeed: createFakeLocationFeed(),
     notifier: createFakeNotifier(),

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
+export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
