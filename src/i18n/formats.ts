@@ -14,6 +14,8 @@ const NUMBER_STYLES = {
   tenths: { minimumFractionDigits: 1, maximumFractionDigits: 1 },
 } satisfies Record<string, Intl.NumberFormatOptions>;
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 const REGION_SUBTAG = /-(?:[A-Z]{2}|\d{3})\b/;
 const METRES_PER_KILOMETRE = 1000;
 

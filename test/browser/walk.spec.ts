@@ -24,6 +24,16 @@ test('a short tap shows the hint and does not pause', async ({ app }) => {
   await expect(app.getControl('button', 'walk:pause.resume')).toBeHidden();
 });
 
+test('a hold pauses although the thumb drifts', async ({ app, page }) => {
+  const pauseButton = app.getControl('button', 'walk:hold.label');
+  await pauseButton.hover({ position: { x: 25, y: 41 } });
+
+  await page.mouse.down();
+  await pauseButton.hover({ position: { x: 55, y: 41 } });
+
+  await app.expectText('walk:pause.title');
+});
+
 test('a walk is paused, rested, resumed and ended with its closing', async ({ app, page }) => {
   await app.advanceClock(2 * MINUTE_MS);
   await holdToPause(app);

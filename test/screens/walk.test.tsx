@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, userEvent } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { router } from 'expo-router';
 
 import { MINUTE_MS } from '../../src/model/time';
+import { bindAuxiliaryVerb } from '../../src/screens/walk/bindAuxiliaryVerb';
 import { HOLD_DURATION_MS } from '../../src/screens/walk/HoldToPause';
 import { advanceAnimations } from './renderApp';
 import {
@@ -29,6 +30,10 @@ describe('the sentence', () => {
     const { getWalkState } = await renderWalk({ languageTag: 'ko-KR' });
 
     expect(screen.getByText(getWalkState().cue.textKo)).toBeOnTheScreen();
+  });
+
+  test('keeps a Korean auxiliary with its verb', () => {
+    expect(bindAuxiliaryVerb('숨을 느껴 보세요.')).toBe('숨을 느껴\u00A0보세요.');
   });
 
   test('replaces the previous one once the fade has ended', async () => {

@@ -14,11 +14,12 @@ export const HOLD_DURATION_MS = 900;
 const HINT_DURATION_MS = 3000;
 const BUTTON_SIZE = 82;
 
-/** Pauses on a long press, which a pocket cannot trigger. A screen reader activates it directly. */
+/** Pauses after a hold, so that a stray tap cannot. A screen reader activates it directly. */
 export function HoldToPause({ onPause }: { onPause(): void }) {
   const { t } = useTranslation('walk');
   const isScreenVisible = useIsScreenVisible();
   const [showsHint, setShowsHint] = useState(false);
+  const [isHeld, setIsHeld] = useState(false);
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -27,7 +28,10 @@ export function HoldToPause({ onPause }: { onPause(): void }) {
     return () => clearTimeout(timeout);
   }, [showsHint, isScreenVisible]);
 
-  function fillRing(): void {
+  // Not `onLongPress`, which is cancelled when the thumb drifts 10 pt, as it does while walking.
+  useEffect(() => {
+    if (!isHeld || !isScreenVisible) return;
+    const timeout = setTimeout(onPause, HOLD_DURATION_MS);
     // The ring reports progress, so it also fills with reduced motion.
     progress.set(
       withTiming(1, {
@@ -36,7 +40,11 @@ export function HoldToPause({ onPause }: { onPause(): void }) {
         reduceMotion: ReduceMotion.Never,
       }),
     );
-  }
+    return () => {
+      clearTimeout(timeout);
+      progress.set(0);
+    };
+  }, [isHeld, isScreenVisible, onPause, progress]);
 
   return (
     <View style={styles.container}>
@@ -46,11 +54,9 @@ export function HoldToPause({ onPause }: { onPause(): void }) {
         accessibilityActions={[{ name: 'activate', label: t('hold.label') }]}
         onAccessibilityAction={onPause}
         onAccessibilityTap={onPause}
-        delayLongPress={HOLD_DURATION_MS}
-        onPressIn={fillRing}
-        onPressOut={() => progress.set(0)}
+        onPressIn={() => setIsHeld(true)}
+        onPressOut={() => setIsHeld(false)}
         onPress={() => setShowsHint(true)}
-        onLongPress={onPause}
         style={styles.button}
       >
         <View style={layoutStyles.overlay}>

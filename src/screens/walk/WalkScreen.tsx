@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApplication } from '../../application/applicationContext';
 import { AppText } from '../../components/AppText';
@@ -9,11 +9,14 @@ import { getLanguage } from '../../i18n/i18n';
 import { getCueText } from '../../model/cue';
 import { durationsMs, space } from '../../theme/tokens';
 import type { WalkState } from '../../walk/walkState';
+import { bindAuxiliaryVerb } from './bindAuxiliaryVerb';
 import { HoldToPause } from './HoldToPause';
 
 export function WalkScreen({ phase, cue }: Pick<WalkState, 'phase' | 'cue'>) {
   const { walkController } = useApplication();
   const isShortScreen = useIsShortScreen();
+  // With larger text, the two bound words can be wider than a line.
+  const canBindWords = useWindowDimensions().fontScale <= 1;
 
   const sentence = (
     <View style={styles.grow}>
@@ -27,7 +30,7 @@ export function WalkScreen({ phase, cue }: Pick<WalkState, 'phase' | 'cue'>) {
             isCentered
             textBreakStrategy="balanced"
           >
-            {text}
+            {canBindWords ? bindAuxiliaryVerb(text) : text}
           </AppText>
         )}
       />
