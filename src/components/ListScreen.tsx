@@ -1,40 +1,14 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { colors, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
 import { AppText } from './AppText';
-import { BackIconButton } from './BackIconButton';
+import { GradientBackground } from './GradientBackground';
 import { layoutStyles } from './layoutStyles';
+import { TopBar } from './TopBar';
 import { useScreenInsets } from './useScreenInsets';
-
-const GRADIENT_HEIGHT = 340;
-
-/** The navy gradient, filling the screen behind `children`. */
-export function GradientBackground({ children }: { children: ReactNode }) {
-  return (
-    <View style={styles.background}>
-      <LinearGradient colors={[colors.highlight, colors.background]} style={styles.gradient} />
-      {children}
-    </View>
-  );
-}
-
-/**
- * The gradient and a fixed back button, for a virtualized list. Give the list `ListTitle` as its
- * header, `useListContentStyle()` as its content style, and `layoutStyles.column` around each item.
- */
-export function ListFrame({ children }: { children: ReactNode }) {
-  const insets = useScreenInsets();
-  return (
-    <GradientBackground>
-      <View style={[layoutStyles.column, { paddingTop: insets.top }]}>
-        <BackIconButton />
-      </View>
-      {children}
-    </GradientBackground>
-  );
-}
+import { useScrollTracking } from './useScrollTracking';
 
 /** Has no gutters of its own. */
 export function ListTitle({ children }: { children: string }) {
@@ -45,29 +19,30 @@ export function ListTitle({ children }: { children: string }) {
   );
 }
 
-/** Fills the frame and keeps the last row clear of the home bar. */
+/** Fills the scroll view and keeps the last row clear of the home bar. */
 export function useListContentStyle(): ViewStyle {
   return { flexGrow: 1, paddingBottom: useScreenInsets().bottom + space.gutter };
 }
 
-/** A `ListFrame` whose title and children scroll, inside the gutters. */
-export function ListScreen({ title, children }: { title: string; children: ReactNode }) {
+/** The gradient and a top bar. The title and children scroll, inside the gutters. */
+export function ListScreen({ title, children }: { title?: string; children: ReactNode }) {
   const contentStyle = useListContentStyle();
+  const { scrollOffset, handleScroll } = useScrollTracking();
   return (
-    <ListFrame>
-      <ScrollView
+    <GradientBackground>
+      <TopBar title={title} scrollOffset={scrollOffset} />
+      <Animated.ScrollView
         indicatorStyle="white"
+        onScroll={handleScroll}
         contentContainerStyle={[layoutStyles.column, contentStyle]}
       >
-        <ListTitle>{title}</ListTitle>
+        {title !== undefined && <ListTitle>{title}</ListTitle>}
         {children}
-      </ScrollView>
-    </ListFrame>
+      </Animated.ScrollView>
+    </GradientBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { flex: 1, backgroundColor: colors.background },
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: GRADIENT_HEIGHT },
   title: { marginTop: space.xs },
 });

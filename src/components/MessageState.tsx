@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SceneName } from '../theme/scenes';
-import { colors, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { GradientBackground } from './GradientBackground';
 import { RoundLandscape } from './landscape/RoundLandscape';
 import { layoutStyles } from './layoutStyles';
-import { GradientBackground } from './ListScreen';
 import { useScreenInsets } from './useScreenInsets';
 
 interface MessageStateProps {
@@ -50,16 +49,6 @@ export function MessageScreen(messageProps: MessageStateProps) {
         <MessageState {...messageProps} />
       </ScrollView>
     </GradientBackground>
-  );
-}
-
-/** A spinner, centred in the free space of its parent. */
-export function LoadingState() {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.container}>
-      <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
-    </View>
   );
 }
 

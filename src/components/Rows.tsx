@@ -3,24 +3,67 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, space, type ColorName } from '../theme/tokens';
+import { space, type ColorName } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { layoutStyles } from './layoutStyles';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** A hairline under custom content, such as a slider. */
 export function RowContainer({ style, ...viewProps }: ViewProps) {
-  return <View style={[styles.hairline, style]} {...viewProps} />;
+  return <View style={[layoutStyles.hairline, style]} {...viewProps} />;
 }
 
-export interface RowProps extends Omit<TouchableProps, 'children'> {
+interface RowTextProps {
   label: string;
   /** A second line under the label. */
   caption?: string;
   labelColor?: ColorName;
   /** Secondary text at the end of the label's line. It wraps below a label that leaves no room. */
   value?: string;
+}
+
+function RowText({ label, caption, labelColor, value }: RowTextProps) {
+  return (
+    <View style={layoutStyles.fill}>
+      <View style={styles.labelLine}>
+        <AppText color={labelColor} style={styles.shrink}>
+          {label}
+        </AppText>
+        {value !== undefined && (
+          <AppText color="textSecondary" style={styles.shrink}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {caption !== undefined && (
+        <AppText variant="footnote" color="textSecondary">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** For an unavailable control, since a disabled `Row` is too dim to read. `children` trail the text. */
+export function TextRow({
+  label,
+  caption,
+  labelColor,
+  value,
+  children,
+  ...viewProps
+}: RowTextProps & ViewProps) {
+  return (
+    <RowContainer accessible style={styles.content} {...viewProps}>
+      <RowText label={label} caption={caption} labelColor={labelColor} value={value} />
+      {children}
+    </RowContainer>
+  );
+}
+
+interface RowProps extends RowTextProps, Omit<TouchableProps, 'children'> {
   /** Before the label, such as an `IconTile`. */
   leading?: ReactNode;
   /** Decoration after the label, inside the pressable area. */
@@ -43,25 +86,9 @@ export function Row({
 }: RowProps) {
   return (
     <RowContainer style={styles.container}>
-      <Touchable style={[styles.pressableArea, style]} {...touchableProps}>
+      <Touchable style={[layoutStyles.fill, styles.content, style]} {...touchableProps}>
         {leading}
-        <View style={styles.text}>
-          <View style={styles.labelLine}>
-            <AppText color={labelColor} style={styles.shrink}>
-              {label}
-            </AppText>
-            {value !== undefined && (
-              <AppText color="textSecondary" style={styles.shrink}>
-                {value}
-              </AppText>
-            )}
-          </View>
-          {caption !== undefined && (
-            <AppText variant="footnote" color="textSecondary">
-              {caption}
-            </AppText>
-          )}
-        </View>
+        <RowText label={label} caption={caption} labelColor={labelColor} value={value} />
         {trailing}
       </Touchable>
       {accessory}
@@ -120,17 +147,14 @@ export function SelectableRow({ isSelected, ...rowProps }: SelectableRowProps) {
 }
 
 const styles = StyleSheet.create({
-  hairline: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   container: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  pressableArea: {
-    flex: 1,
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
     minHeight: 54,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

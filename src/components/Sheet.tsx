@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -13,7 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, durationsMs, radii, sizes, space } from '../theme/tokens';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
+import { ScrollFade } from './ScrollFade';
 import { useScreenInsets } from './useScreenInsets';
+import { useScrollTracking } from './useScrollTracking';
 
 const SLIDE = { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 96;
@@ -23,6 +25,7 @@ const DISMISS_VELOCITY = 800;
 interface SheetProps {
   isOpen: boolean;
   title: string;
+  /** Scrolls with the content. */
   subtitle?: string;
   /** Called on a downward drag, a tap outside, Android back and the VoiceOver escape gesture. */
   onClose(): void;
@@ -49,6 +52,7 @@ function SheetModal({
   const insets = useScreenInsets();
   const windowHeight = useWindowDimensions().height;
   const offset = useSharedValue(windowHeight);
+  const { scrollOffset, handleScroll } = useScrollTracking();
 
   useEffect(() => {
     offset.set(
@@ -94,14 +98,11 @@ function SheetModal({
               <AppText variant="heading" role="heading">
                 {title}
               </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              )}
+              <ScrollFade scrollOffset={scrollOffset} style={layoutStyles.hairline} />
             </View>
           </GestureDetector>
-          <ScrollView
+          <Animated.ScrollView
+            onScroll={handleScroll}
             indicatorStyle="white"
             alwaysBounceVertical={false}
             contentContainerStyle={[
@@ -109,8 +110,13 @@ function SheetModal({
               { paddingBottom: insets.bottom + space.md },
             ]}
           >
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            )}
             {children}
-          </ScrollView>
+          </Animated.ScrollView>
         </Animated.View>
       </GestureHandlerRootView>
     </Modal>
@@ -129,6 +135,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   header: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  subtitle: { marginBottom: space.sm },
   handle: {
     alignSelf: 'center',
     width: 44,

@@ -1,12 +1,14 @@
+import { usePathname } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useApplication } from '../application/applicationContext';
+import { getHealthStoreName } from '../i18n/getHealthStoreName';
 import { colors, durationsMs, radii, space } from '../theme/tokens';
 import type { ToastId } from '../toasts/toasts';
 import { AppText } from './AppText';
@@ -17,6 +19,8 @@ import { useIsForeground } from './useIsForeground';
 import { useScreenInsets } from './useScreenInsets';
 
 const SUCCESS_TOASTS: readonly ToastId[] = ['walkSaved', 'walkDeleted', 'allDataDeleted'];
+/** These screens have their controls at the bottom, and none on the landscape above them. */
+const LANDSCAPE_PATHNAME = /^\/($|walk|onboarding)/;
 
 /** Shows the queued toasts in turn. A toast stays queued while the app is in the background. */
 export function ToastHost() {
@@ -30,8 +34,9 @@ function Toast({ id }: { id: ToastId }) {
   const { t } = useTranslation();
   const { toasts } = useApplication();
   const insets = useScreenInsets();
-  const message = t(`toasts.${id}`);
+  const message = t(`toasts.${id}`, { healthStore: getHealthStoreName() });
   const isSuccess = SUCCESS_TOASTS.includes(id);
+  const isRaised = LANDSCAPE_PATHNAME.test(usePathname()) || Keyboard.isVisible();
 
   useAnnouncement(message);
   useEffect(() => {
@@ -40,28 +45,42 @@ function Toast({ id }: { id: ToastId }) {
   }, [id, toasts]);
 
   return (
-    <View style={[layoutStyles.overlay, styles.host, { paddingTop: insets.top + space.xs }]}>
+    <View
+      style={[
+        layoutStyles.overlay,
+        styles.host,
+        isRaised ? styles.raisedHost : { bottom: insets.bottom },
+      ]}
+    >
       <Animated.View
         accessible
         role="alert"
-        entering={FadeInUp.duration(durationsMs.sheet)}
+        entering={FadeIn.duration(durationsMs.sheet)}
         style={styles.toast}
       >
-        <Icon icon={isSuccess ? Check : CircleAlert} color={isSuccess ? 'accent' : 'overline'} />
-        <AppText style={styles.message}>{message}</AppText>
+        <Icon
+          icon={isSuccess ? Check : CircleAlert}
+          color={isSuccess ? 'accent' : 'overline'}
+          size={18}
+        />
+        <AppText variant="caption" style={styles.message}>
+          {message}
+        </AppText>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { alignItems: 'center', paddingHorizontal: space.md },
+  host: { alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
+  // Ends above Home's length picker, which is the highest control, on a 568 pt screen.
+  raisedHost: { bottom: '60%' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     maxWidth: '100%',
-    paddingVertical: 12,
+    paddingVertical: 10,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.outline,

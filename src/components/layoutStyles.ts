@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes, space } from '../theme/tokens';
+import { colors, sizes, space } from '../theme/tokens';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -11,6 +11,7 @@ export const layoutStyles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.gutter,
   },
+  hairline: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   /** Covers the parent and lets touches through. */
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

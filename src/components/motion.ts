@@ -26,6 +26,11 @@ export function useShouldAnimate(): boolean {
   return isScreenVisible && !isMotionReduced;
 }
 
+/** The `animation` option of a navigation stack. */
+export function useStackAnimation(): 'fade' | 'slide_from_right' {
+  return useReducedMotion() ? 'fade' : 'slide_from_right';
+}
+
 /** Counts cycles of `periodMs` while `useShouldAnimate` is true. Only the fraction is meaningful. */
 export function useLoopProgress(periodMs: number): SharedValue<number> {
   const shouldAnimate = useShouldAnimate();

@@ -35,6 +35,7 @@ export const sizes = {
 export const durationsMs = {
   control: 160,
   sheet: 260,
+  spinnerDelay: 400,
   sentence: 600,
   scene: 3000,
   ringBreath: 7200,

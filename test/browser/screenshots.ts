@@ -20,9 +20,9 @@ function scrollToNextPage() {
 
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(tourName, async ({ app, page }, { project }) => {
-    await runTour(app, async (stateName, { capturesAllPages = false } = {}) => {
+    await runTour(app, async (stateName, { capturesAllPages = false, isFrozen = false } = {}) => {
       const basePath = path.join(OUTPUT_DIRECTORY, project.name, stateName);
-      await app.waitUntilSettled();
+      if (!isFrozen) await app.waitUntilSettled();
       await page.screenshot({ path: `${basePath}.png` });
       for (let pageNumber = 2; capturesAllPages && pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
         if (!(await page.evaluate(scrollToNextPage))) break;

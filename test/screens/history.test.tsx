@@ -4,8 +4,8 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { createStraightRoute } from '../support/routes';
 import { createHeartSamples } from '../support/walkHarness';
 import { createDailyRecords, createEndedRecord, storeRecords } from '../support/walkRecords';
-import { renderApp } from './renderApp';
-import { pressButton } from './reportHarness';
+import { advanceAnimations, renderApp } from './renderApp';
+import { pressAndSettle } from './reportHarness';
 
 const SENSOR_DATA = {
   routePoints: createStraightRoute(0, 9),
@@ -96,7 +96,7 @@ describe('states', () => {
   test('the empty state leads to Home', async () => {
     const app = await renderHistory([]);
     expect(screen.getByText('No walks yet.')).toBeOnTheScreen();
-    await pressButton(app, 'Take a walk');
+    await pressAndSettle(app, 'Take a walk');
     expect(screen).toHavePathname('/');
   });
 
@@ -106,6 +106,7 @@ describe('states', () => {
       prepare: ({ walkArchive }) =>
         void jest.spyOn(walkArchive, 'listWalks').mockReturnValue(new Promise(() => {})),
     });
+    await advanceAnimations();
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
@@ -119,7 +120,7 @@ describe('states', () => {
           .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
       },
     });
-    await pressButton(app, 'Try again');
+    await pressAndSettle(app, 'Try again');
     expect(getRow(/^Today/)).toBeOnTheScreen();
   });
 });
@@ -127,7 +128,7 @@ describe('states', () => {
 describe('with a report open', () => {
   async function openReport() {
     const app = await renderHistory(createDailyRecords(2));
-    await pressButton(app, /^Yesterday/);
+    await pressAndSettle(app, /^Yesterday/);
     return app;
   }
 
@@ -139,21 +140,21 @@ describe('with a report open', () => {
   test('the hidden list does not reload', async () => {
     const app = await openReport();
     const listWalks = jest.spyOn(app.application.walkArchive, 'listWalks');
-    await pressButton(app, 'Calm', 'radio');
+    await pressAndSettle(app, 'Calm', 'radio');
     expect(listWalks).not.toHaveBeenCalled();
   });
 
   test('Done returns to a list that shows the new mood', async () => {
     const app = await openReport();
-    await pressButton(app, 'Calm', 'radio');
-    await pressButton(app, 'Done');
+    await pressAndSettle(app, 'Calm', 'radio');
+    await pressAndSettle(app, 'Done');
     expect(getRow('Yesterday, 5:12 PM, 20 min walk, 20 minutes, Mood: Calm')).toBeOnTheScreen();
   });
 
   test('a delete returns to a list without the walk', async () => {
     const app = await openReport();
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Delete');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Delete');
     expect(getLoadedWalks().map(({ id }) => id)).toEqual(['walk-0']);
   });
 });
@@ -165,8 +166,8 @@ describe('deleting', () => {
       createEndedRecord({ id: 'kept', ...SENSOR_DATA, startedAt: Date.UTC(2027, 0, 2) }),
     ]);
     swipeRow(/^Today/);
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Delete');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Delete');
 
     expect(screen.queryByText(/^Today/)).toBeNull();
     for (const source of ['id FROM Walk', 'walkId FROM RoutePoint', 'walkId FROM HeartSample']) {
@@ -178,8 +179,8 @@ describe('deleting', () => {
   test('a cancelled delete keeps the walk', async () => {
     const app = await renderHistory([createEndedRecord()]);
     swipeRow(/^Today/);
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Cancel');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Cancel');
     expect(app.services.database.query('SELECT id FROM Walk')).toEqual([{ id: 'walk' }]);
   });
 

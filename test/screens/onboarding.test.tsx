@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { SETTINGS_KEY } from '../../src/settings/settingsController';
+import { parseSettingsRecord } from '../../src/settings/settingsRecord';
 import { createFakePermissions } from '../fakes/fakePermissions';
 import { createFakeServices } from '../fakes/fakeServices';
 import { advanceAnimations, renderApp } from './renderApp';
@@ -14,7 +15,7 @@ function renderFreshInstall({ status = 'requestable', languageTag, initialUrl } 
   return renderApp({ services, initialUrl, settings: { onboardingDone: false } });
 }
 
-async function pressButton(name) {
+async function pressButtonAsync(name) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
@@ -22,7 +23,7 @@ async function pressButton(name) {
 async function pressInTurn(...names) {
   for (const name of names) {
     await advanceAnimations();
-    await pressButton(name);
+    await pressButtonAsync(name);
   }
   await advanceAnimations();
 }
@@ -90,7 +91,8 @@ test.each(['blocked', 'unavailable'])('a %s permission moves on to Home', async 
 
 test('onboardingDone is stored only after the last page', async () => {
   const { services } = await renderFreshInstall();
-  const getStoredSettings = () => JSON.parse(services.keyValueStore.items.get(SETTINGS_KEY));
+  const getStoredSettings = () =>
+    parseSettingsRecord(services.keyValueStore.items.get(SETTINGS_KEY) ?? null);
 
   await pressInTurn('Continue', 'Later', 'Later');
   expect(getStoredSettings().onboardingDone).toBe(false);
@@ -112,9 +114,9 @@ test('the second tap of a double tap does not answer the next page', async () =>
   await renderFreshInstall();
   await pressInTurn('Continue');
 
-  await pressButton('Later');
+  await pressButtonAsync('Later');
   await advanceAnimations(150);
-  await pressButton('Later');
+  await pressButtonAsync('Later');
 
   expect(screen).toHavePathname('/onboarding/location');
 });
@@ -123,7 +125,7 @@ test('a double tap on the last page does not reach Home', async () => {
   await renderFreshInstall({ status: 'unavailable' });
   await pressInTurn('Continue', 'Later', 'Later');
 
-  await pressButton('Allow');
+  await pressButtonAsync('Allow');
   await advanceAnimations(300);
 
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();

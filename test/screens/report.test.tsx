@@ -2,8 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createStraightRoute } from '../support/routes';
 import { createEndedRecord, storeRecords } from '../support/walkRecords';
-import { renderApp } from './renderApp';
-import { pressButton, renderReport } from './reportHarness';
+import { advanceAnimations, renderApp } from './renderApp';
+import { pressAndSettle, renderReport } from './reportHarness';
 
 const ROUTE = { routePoints: createStraightRoute(0, 900), distanceM: 1260 };
 const HEART_SAMPLES = [102, 117, 135].map((bpm, index) => ({ tMs: index * 1000, bpm }));
@@ -86,6 +86,7 @@ describe('states', () => {
       prepare: ({ walkArchive }) =>
         void jest.spyOn(walkArchive, 'loadRecord').mockReturnValue(new Promise(() => {})),
     });
+    await advanceAnimations();
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
@@ -99,52 +100,52 @@ describe('states', () => {
           .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
       },
     });
-    await pressButton(app, 'Try again');
+    await pressAndSettle(app, 'Try again');
     expect(screen.getByText('Your walk')).toBeOnTheScreen();
   });
 
   test('an unknown walk leads to History', async () => {
     const app = await renderApp({ initialUrl: '/report/unknown' });
-    await pressButton(app, 'Open History');
+    await pressAndSettle(app, 'Open History');
     expect(screen).toHavePathname('/history');
   });
 });
 
 describe('leaving', () => {
   test.each(['Done', 'Back'])('%s leads to Home from a deep link', async (name) => {
-    await pressButton(await renderReport(), name);
+    await pressAndSettle(await renderReport(), name);
     expect(screen).toHavePathname('/');
   });
 
   test('Done leads to Home after a walk', async () => {
     const app = await renderApp();
-    await pressButton(app, 'Start');
+    await pressAndSettle(app, 'Start');
     await app.advanceClock(600_000);
     await app.advanceClock(0);
-    await pressButton(app, 'Done');
+    await pressAndSettle(app, 'Done');
     expect(screen).toHavePathname('/');
   });
 
   test('a confirmed delete removes the walk and leaves the report', async () => {
     const app = await renderReport();
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Delete');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Delete');
     expect(app.services.database.query('SELECT id FROM Walk')).toEqual([]);
     expect(screen).toHavePathname('/');
   });
 
   test('a cancelled delete keeps the walk', async () => {
     const app = await renderReport();
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Cancel');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Cancel');
     expect(app.services.database.query('SELECT id FROM Walk')).toEqual([{ id: 'walk' }]);
   });
 
   test('a failed delete stays on the report and says so', async () => {
     const app = await renderReport();
     app.services.database.isFull = true;
-    await pressButton(app, 'Delete walk');
-    await pressButton(app, 'Delete');
+    await pressAndSettle(app, 'Delete walk');
+    await pressAndSettle(app, 'Delete');
     expect(screen.getByText("Couldn't delete. Please try again.")).toBeOnTheScreen();
     expect(screen).toHavePathname('/report/walk');
   });
@@ -152,6 +153,6 @@ describe('leaving', () => {
   test('the dialog says that the entry in the health store stays', async () => {
     await renderReport({ healthSaved: true });
     fireEvent.press(screen.getByRole('button', { name: 'Delete walk' }));
-    expect(screen.getByText(/Its entry in Health( Connect)? stays/)).toBeOnTheScreen();
+    expect(screen.getByText(/Its entry in (Apple Health|Health Connect) stays/)).toBeOnTheScreen();
   });
 });

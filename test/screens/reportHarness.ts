@@ -13,7 +13,7 @@ export function renderReport(recordOptions = {}, renderOptions = {}) {
 }
 
 /** Presses a control and settles the storage calls that follow. */
-export async function pressButton(app, name, role = 'button') {
+export async function pressAndSettle(app, name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await app.advanceClock(0);
 }

@@ -6,9 +6,9 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { createStraightRoute } from '../support/routes';
 import { createEndedRecord, storeRecords } from '../support/walkRecords';
 import { renderApp } from './renderApp';
-import { pressButton, renderReport } from './reportHarness';
+import { pressAndSettle, renderReport } from './reportHarness';
 
-const HEALTH_STORE = Platform.select({ ios: 'Health', android: 'Health Connect' });
+const HEALTH_STORE = Platform.select({ ios: 'Apple Health', android: 'Health Connect' });
 
 const readStoredWalk = ({ services }) => services.database.query('SELECT mood, note FROM Walk')[0];
 
@@ -34,7 +34,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('mood', () => {
   test('a tap saves the mood', async () => {
     const app = await renderReport();
-    await pressButton(app, 'Calm', 'radio');
+    await pressAndSettle(app, 'Calm', 'radio');
     expect(readStoredWalk(app).mood).toBe(4);
   });
 
@@ -45,7 +45,7 @@ describe('mood', () => {
 
   test('a tap on the selected mood clears it', async () => {
     const app = await renderReport({ mood: 4 });
-    await pressButton(app, 'Calm', 'radio');
+    await pressAndSettle(app, 'Calm', 'radio');
     expect(readStoredWalk(app).mood).toBeNull();
   });
 });
@@ -54,7 +54,7 @@ describe('note', () => {
   test('a note is saved when the screen is left mid-word', async () => {
     const app = await renderReport();
     fireEvent.changeText(screen.getByLabelText('Note'), '바람이 불ㅇ');
-    await pressButton(app, 'Back');
+    await pressAndSettle(app, 'Back');
     expect(readStoredWalk(app).note).toBe('바람이 불ㅇ');
   });
 
@@ -128,7 +128,7 @@ describe('saved line', () => {
     const app = await renderUnsavedReport();
     await typeNote(app, 'Birds');
     app.services.database.isFull = false;
-    await pressButton(app, 'Try again');
+    await pressAndSettle(app, 'Try again');
     expect(readStoredWalk(app).note).toBe('Birds');
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
   });

@@ -142,14 +142,28 @@ describe('Delete all data', () => {
     expect(await listWalks()).toHaveLength(1);
   });
 
-  test('deletes the walks, resets the rows and shows a toast', async () => {
-    const { advanceClock, listWalks } = await openDialog();
-
+  async function confirmDeletion() {
+    const rendered = await openDialog();
     pressButton('Delete everything');
-    await advanceClock(0);
+    await rendered.advanceClock(0);
+    return rendered;
+  }
+
+  test('deletes the walks', async () => {
+    const { listWalks } = await confirmDeletion();
 
     expect(await listWalks()).toEqual([]);
+  });
+
+  test('resets the rows', async () => {
+    await confirmDeletion();
+
     expect(screen.getByText('120 bpm')).toBeOnTheScreen();
+  });
+
+  test('shows a toast', async () => {
+    await confirmDeletion();
+
     expect(screen.getByText('All data deleted.')).toBeOnTheScreen();
   });
 

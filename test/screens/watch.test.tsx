@@ -9,10 +9,9 @@ import {
 import { WatchRow } from '../../src/screens/watch/WatchRow';
 import { createFakeServices } from '../fakes/fakeServices';
 import { advanceAnimations, renderComponent } from './renderApp';
+import { pressButton } from './walkActions';
 
 const SENSOR = STAND_IN_SENSORS[0];
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderRow({
   situation = 'sensorsNearby',

@@ -1,6 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { scenes, type SceneName } from '../../theme/scenes';
 import { colors, durationsMs, space } from '../../theme/tokens';
@@ -68,7 +74,8 @@ export function LandscapeScreen({
 }: LandscapeScreenProps) {
   const insets = useScreenInsets();
   const bandHeight = useWindowDimensions().width * BAND_ASPECT;
-  const [band, setBand] = useState<BandLayout | null>(null);
+  const [skyHeight, setSkyHeight] = useState(0);
+  const [band, setBand] = useState<LayoutRectangle | null>(null);
   const { skyTop, ground } = scenes[scene];
 
   return (
@@ -79,11 +86,16 @@ export function LandscapeScreen({
         style={{ backgroundColor: ground }}
         contentContainerStyle={styles.grow}
       >
-        <Backdrop scene={scene} band={band} showsTrail={showsTrail} />
+        <Backdrop scene={scene} band={band && { ...band, y: skyHeight }} showsTrail={showsTrail} />
         {dimming > 0 && (
           <View style={[layoutStyles.overlay, styles.dimmer, { opacity: dimming }]} />
         )}
-        <View style={[layoutStyles.column, styles.sky, { paddingTop: insets.top }]}>{sky}</View>
+        <View
+          onLayout={(event) => setSkyHeight(event.nativeEvent.layout.height)}
+          style={[layoutStyles.column, styles.sky, { paddingTop: insets.top }]}
+        >
+          {sky}
+        </View>
         <View
           testID="ridge-band"
           onLayout={(event) => setBand(event.nativeEvent.layout)}
@@ -114,19 +126,25 @@ interface LandscapeHeaderProps {
 /** The first child of a scroll view without padding. Its bottom fades into `colors.background`. */
 export function LandscapeHeader({ scene, children }: LandscapeHeaderProps) {
   const insets = useScreenInsets();
-  const bandHeight = useWindowDimensions().width * BAND_ASPECT;
-  const [band, setBand] = useState<BandLayout | null>(null);
+  const { width } = useWindowDimensions();
+  const bandHeight = width * BAND_ASPECT;
+  const [skyHeight, setSkyHeight] = useState(0);
 
   return (
     <View>
-      <Backdrop scene={scene} band={band && { ...band, height: bandHeight }} />
-      <View style={[layoutStyles.column, styles.headerSky, { paddingTop: insets.top }]}>
+      <Backdrop
+        scene={scene}
+        band={skyHeight > 0 ? { width, y: skyHeight, height: bandHeight } : null}
+      />
+      <View
+        onLayout={(event) => setSkyHeight(event.nativeEvent.layout.height)}
+        style={[layoutStyles.column, styles.headerSky, { paddingTop: insets.top }]}
+      >
         {children}
       </View>
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         locations={[0.3, 0.98]}
-        onLayout={(event) => setBand(event.nativeEvent.layout)}
         // The overlap hides the backdrop's antialiased bottom edge.
         style={{ height: bandHeight * HEADER_BAND_SHARE, marginBottom: -1 }}
       />

@@ -7,6 +7,7 @@ const en = {
   close: 'Close',
   loading: 'Loading',
   retry: 'Try again',
+  healthStores: { ios: 'Apple Health', android: 'Health Connect' },
   toasts: {
     walkNotSaved: "This walk wasn't saved. Free up some space and try again.",
     walkSaved: 'Walk saved.',
@@ -14,8 +15,8 @@ const en = {
     allDataDeleted: 'All data deleted.',
     deleteFailed: "Couldn't delete. Please try again.",
     settingsNotSaved: "Couldn't save your settings. Check your phone's free space.",
-    healthPermissionRefused: 'Health access is off, so this walk is saved only in Osol.',
-    healthWriteFailed: "Couldn't save to Health. Your walk is still in Osol.",
+    healthPermissionRefused: '{{healthStore}} access is off. This walk is saved only in Osol.',
+    healthWriteFailed: "Couldn't save to {{healthStore}}. Your walk is still in Osol.",
     musicUnavailable: "Couldn't open music.",
   } satisfies Record<ToastId, string>,
   launchFailure: {
@@ -40,20 +41,21 @@ const ko: typeof en = {
   close: '닫기',
   loading: '불러오는 중',
   retry: '다시 시도',
+  healthStores: { ios: 'Apple 건강', android: '헬스 커넥트' },
   toasts: {
-    walkNotSaved: '걷기 기록을 저장하지 못했어요. 저장 공간을 비우고 다시 시도해 주세요.',
+    walkNotSaved: '기록을 저장하지 못했어요. 저장 공간을 확보하고 다시 시도해 주세요.',
     walkSaved: '걷기 기록을 저장했어요.',
     walkDeleted: '걷기 기록을 삭제했어요.',
     allDataDeleted: '모든 데이터를 삭제했어요.',
     deleteFailed: '삭제하지 못했어요. 다시 시도해 주세요.',
     settingsNotSaved: '설정을 저장하지 못했어요. 저장 공간을 확인해 주세요.',
-    healthPermissionRefused: '건강 앱 권한이 꺼져 있어 오솔에만 저장했어요.',
-    healthWriteFailed: '건강 앱에 저장하지 못했어요. 기록은 오솔에 남아 있어요.',
+    healthPermissionRefused: '{{healthStore}} 권한이 꺼져 있어 오솔에만 저장했어요.',
+    healthWriteFailed: '{{healthStore}}에 저장하지 못했어요.\n기록은 오솔에 남아 있어요.',
     musicUnavailable: '음악을 열지 못했어요.',
   },
   launchFailure: {
     title: '기록을 열지 못했어요',
-    message: '지워진 기록은 없어요. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
+    message: '기록은 그대로 있어요. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
   },
   crash: {
     title: '문제가 생겼어요',
@@ -61,7 +63,7 @@ const ko: typeof en = {
   },
   notFound: {
     title: '여기서 길이 끝나요',
-    message: '이 링크로는 오솔에서 열 수 있는 화면이 없어요.',
+    message: '이 링크는 오솔에서 열 수 없어요.',
     action: '홈으로 가기',
   },
 };

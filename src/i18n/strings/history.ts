@@ -15,7 +15,7 @@ const en = {
   },
   loadFailure: {
     title: "Couldn't load your walks",
-    message: 'Nothing was deleted. Please try again.',
+    message: 'Nothing was deleted.\nPlease try again.',
   },
 };
 
@@ -28,7 +28,7 @@ const ko: typeof en = {
   openWalk: '자유 걷기',
   interrupted: '중단됨',
   unsaved: '저장 안 됨',
-  mood: '마음: {{mood}}',
+  mood: '기분: {{mood}}',
   empty: {
     title: '아직 걸은 기록이 없어요.',
     message: '걷고 나면 여기에 기록이 남아요.',
@@ -36,7 +36,7 @@ const ko: typeof en = {
   },
   loadFailure: {
     title: '기록을 불러오지 못했어요',
-    message: '지워진 기록은 없어요. 다시 시도해 주세요.',
+    message: '기록은 그대로 있어요.\n다시 시도해 주세요.',
   },
 };
 

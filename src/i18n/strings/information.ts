@@ -3,7 +3,7 @@ const en = {
     title: 'Safety',
     lead: 'Walk with your eyes open. The world around you comes before any guidance.',
     surroundings: {
-      title: 'Stay aware of your surroundings',
+      title: 'Mind your surroundings',
       body: 'Watch for traffic, bicycles and uneven ground. When Osol asks you to stop, do so only where it is safe.',
     },
     volume: {
@@ -69,7 +69,7 @@ const ko: typeof en = {
       body: '차와 자전거, 고르지 않은 길을 조심해 주세요. 멈추라는 안내가 나와도 안전한 곳에서만 멈춰 주세요.',
     },
     volume: {
-      title: '소리는 낮게 들어 주세요',
+      title: '소리는 작게 들어 주세요',
       body: '찻길이나 붐비는 곳에서는 주변 소리가 들릴 만큼 목소리와 음악을 낮춰 주세요.',
     },
     body: {
@@ -102,7 +102,7 @@ const ko: typeof en = {
     },
     statistics: {
       title: '익명 통계',
-      body: '이 설정이 켜져 있으면 걷기가 끝난 뒤 고른 길이, 걸은 시간 구간, 휴식 횟수 세 가지를 보낼 수 있어요. 여느 인터넷 요청처럼 서버에 IP 주소가 보이지만, 이름이나 식별자는 담지 않아요. 위치, 걸음 수, 심박수, 기분, 메모는 보내지 않아요.',
+      body: '이 설정이 켜져 있으면 걷기가 끝난 뒤 선택한 걷기 시간, 실제로 걸은 시간의 범위, 휴식 횟수를 보낼 수 있어요. 여느 인터넷 요청처럼 서버에 IP 주소가 보이지만, 이름이나 식별자는 담지 않아요. 위치, 걸음 수, 심박수, 기분, 메모는 보내지 않아요.',
     },
     music: {
       title: '음악',

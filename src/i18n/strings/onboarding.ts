@@ -7,7 +7,7 @@ const en = {
   safety: {
     title: 'Before you walk',
     surroundings: {
-      title: 'Stay aware of your surroundings',
+      title: 'Mind your surroundings',
       body: 'Watch for traffic. Keep the volume low near roads and crowds.',
     },
     medical: { title: 'Not a medical device', body: 'Osol cannot diagnose or treat.' },
@@ -21,17 +21,17 @@ const en = {
   },
   location: {
     title: 'Draw your route',
-    route: { title: 'See where you walked', body: 'Your report draws your path.' },
+    route: { title: 'See where you walked', body: 'Your report shows your route.' },
     duringWalk: {
       title: 'Only during a walk',
-      body: 'Also while the screen is locked.',
+      body: 'Even while the screen is locked.',
     },
     storage: { title: 'Never sent to us', body: 'Your route is saved on this phone.' },
   },
   motion: {
     title: 'Count your steps',
     steps: { title: 'Steps in your report', body: "From your phone's motion sensor." },
-    goals: { title: 'Nothing to reach', body: 'No goals, no streaks, no scores.' },
+    goals: { title: 'Nothing to chase', body: 'No goals, no streaks, no scores.' },
     choice: { title: 'Guidance works either way', body: 'You can allow it later in Settings.' },
   },
 };

@@ -18,7 +18,7 @@ const en = {
   },
   veryShort: {
     title: 'A short walk',
-    message: 'Even a moment of attention is worth taking.',
+    message: 'Even a moment of attention counts.',
   },
   route: {
     description: 'Your route, {{value}} {{unit}}, coloured by phase',
@@ -40,6 +40,7 @@ const en = {
     closing: 'Closing',
   },
   counts: {
+    description: '{{value}} {{label}}',
     stations_one: 'Station',
     stations_other: 'Stations',
     pauses_one: 'Pause',
@@ -63,7 +64,6 @@ const en = {
     placeholder: 'Anything you noticed…',
     length: '{{length}} / {{maxLength}}',
   },
-  healthStore: { ios: 'Health', android: 'Health Connect' },
   saveStatus: {
     phone: 'Saved on this phone',
     health: 'Saved on this phone and to {{healthStore}}',
@@ -87,15 +87,15 @@ const en = {
   },
   loadFailure: {
     title: "Couldn't open this walk",
-    message: 'Nothing was deleted. Please try again.',
+    message: 'Nothing was deleted.\nPlease try again.',
   },
 };
 
 const ko: typeof en = {
   title: '걷기 기록',
   totalTime: '걸은 시간',
-  steps: '걸음',
-  stepsUnavailable: '걸음 측정 안 됨',
+  steps: '걸음 수',
+  stepsUnavailable: '걸음 수 없음',
   distance: '거리',
   duration: {
     hours_one: '{{count}}시간',
@@ -106,12 +106,12 @@ const ko: typeof en = {
     seconds_other: '{{count}}초',
   },
   interrupted: {
-    title: '도중에 중단된 걷기예요',
+    title: '걷기가 중단됐어요',
     message: '끝나기 전에 오솔이 종료됐어요. 그때까지의 기록은 남아 있어요.',
   },
   veryShort: {
-    title: '짧은 걷기였어요',
-    message: '잠깐 마음을 기울인 것으로도 충분해요.',
+    title: '잠깐 걸었어요',
+    message: '마음을 기울인 것만으로도 충분해요.',
   },
   route: {
     description: '단계별 색으로 그린 경로, {{value}} {{unit}}',
@@ -133,36 +133,36 @@ const ko: typeof en = {
     closing: '마무리',
   },
   counts: {
+    description: '{{label}} {{value}}번',
     stations_one: '머무름',
     stations_other: '머무름',
     pauses_one: '멈춤',
     pauses_other: '멈춤',
-    rests_one: '쉼',
-    rests_other: '쉼',
+    rests_one: '휴식',
+    rests_other: '휴식',
   },
   heartRate: {
     heading: '심박수',
-    limit: '내 상한 {{bpm}}',
+    limit: '설정한 상한 {{bpm}}',
     description: '심박수 그래프, 분당 {{minBpm}}회에서 {{maxBpm}}회. 상한은 {{limitBpm}}회였어요.',
     lowest: '최저',
     average: '평균',
     highest: '최고',
   },
-  moodHeading: '지금 마음은 어떤가요?',
+  moodHeading: '지금 기분은 어떤가요?',
   moods: { heavy: '무거움', cloudy: '흐림', okay: '보통', calm: '평온', bright: '맑음' },
   note: {
     label: '메모',
     placeholder: '걸으며 알아차린 것이 있나요?',
     length: '{{length}} / {{maxLength}}자',
   },
-  healthStore: { ios: '건강 앱', android: '헬스 커넥트' },
   saveStatus: {
     phone: '이 휴대폰에 저장했어요',
     health: '이 휴대폰과 {{healthStore}}에 저장했어요',
     healthPending: '이 휴대폰에 저장했어요. {{healthStore}}에도 저장하고 있어요…',
-    healthFailed: '이 휴대폰에 저장했어요. {{healthStore}}에는 아직 저장하지 못해 다시 시도할게요.',
+    healthFailed: '이 휴대폰에 저장했어요. {{healthStore}} 저장은 다시 시도할게요.',
     unsaved: '아직 저장하지 못했어요',
-    unsavedMessage: '오솔을 종료하지 말고, 저장 공간을 비운 뒤 다시 시도해 주세요.',
+    unsavedMessage: '오솔을 종료하지 말고, 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   },
   done: '완료',
   deleteWalk: '기록 삭제',
@@ -174,12 +174,12 @@ const ko: typeof en = {
   },
   notFound: {
     title: '기록을 찾을 수 없어요',
-    message: '삭제된 기록일 수 있어요. 다른 걷기는 기록에서 볼 수 있어요.',
-    action: '기록 보기',
+    message: '이미 삭제된 기록일 수 있어요.',
+    action: '다른 기록 보기',
   },
   loadFailure: {
     title: '기록을 열지 못했어요',
-    message: '지워진 기록은 없어요. 다시 시도해 주세요.',
+    message: '기록은 그대로 있어요.\n다시 시도해 주세요.',
   },
 };
 

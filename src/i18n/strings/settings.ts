@@ -11,15 +11,14 @@ const en = {
   musicLevel: {
     label: 'Music level during guidance',
     caption:
-      "Osol's background sound drops to this level. Music from other apps dips as far as your phone decides, and not at all with the slider at full.",
+      'Background sound drops to this level. Your phone decides how far music from other apps drops. At full, neither does.',
   },
   haptics: 'Haptics',
-  healthStores: { ios: 'Apple Health', android: 'Health Connect' },
   healthWrite: {
     label: 'Save to {{healthStore}}',
     caption: 'Workout, route and mindful minutes',
     needsPermission: 'Nothing is saved until you allow it below',
-    unavailable: "{{healthStore}} isn't available on this phone",
+    unavailable: 'Not available on this phone',
   },
   heartRateLimit: {
     label: 'Heart-rate limit',
@@ -36,17 +35,19 @@ const en = {
       blocked: 'Off in phone settings',
       unavailable: 'Not available',
     },
-    note: 'All are optional. Location draws your route, motion counts your steps, and a notification shows that a walk is still running.',
+    note: 'All are optional. Location draws your route, and motion counts your steps.',
+    noteWithNotifications:
+      'All are optional. Location draws your route, motion counts your steps, and a notification shows that a walk is still running.',
   },
   statistics: {
     label: 'Anonymous statistics',
-    caption: 'Length, time range and rest count only',
+    caption: 'Only duration and rest count',
   },
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',
     message:
-      "This removes every walk and your paired sensor, and resets your settings, except statistics and health saving. It can't be undone. Entries in {{healthStore}} remain.",
+      "This removes every walk and your paired device, and resets every setting except data sharing. You can't undo this. Entries in {{healthStore}} remain.",
     confirm: 'Delete everything',
   },
 };
@@ -67,12 +68,11 @@ const ko: typeof en = {
       '오솔의 배경 소리는 이 크기로 줄어요. 다른 앱의 음악은 휴대폰이 정한 만큼 줄고, 끝까지 올리면 줄지 않아요.',
   },
   haptics: '진동',
-  healthStores: { ios: 'Apple 건강', android: '헬스 커넥트' },
   healthWrite: {
     label: '{{healthStore}}에 저장',
     caption: '걷기 운동, 경로, 마음 챙기기 시간',
     needsPermission: '아래에서 권한을 허용해야 저장돼요',
-    unavailable: '이 휴대폰에서는 {{healthStore}}에 저장할 수 없어요',
+    unavailable: '이 휴대폰에서는 사용할 수 없어요',
   },
   heartRateLimit: {
     label: '심박수 상한',
@@ -89,17 +89,19 @@ const ko: typeof en = {
       blocked: '휴대폰 설정에서 꺼짐',
       unavailable: '사용할 수 없음',
     },
-    note: '모두 선택 사항이에요. 위치는 걸은 길을 그리고, 동작은 걸음을 세고, 알림은 걷기가 진행 중임을 보여 줘요.',
+    note: '모두 선택 사항이에요. 위치로 걸은 길을 그리고, 동작으로 걸음을 세어요.',
+    noteWithNotifications:
+      '모두 선택 사항이에요. 위치로 걸은 길을 그리고, 동작으로 걸음을 세고, 알림으로 걷는 중임을 알려 드려요.',
   },
   statistics: {
     label: '익명 통계',
-    caption: '고른 길이, 걸은 시간 구간, 휴식 횟수만 보내요',
+    caption: '걷기 시간과 휴식 횟수만 보내요',
   },
   deleteAll: {
     label: '모든 데이터 삭제',
     title: '모든 데이터를 삭제할까요?',
     message:
-      '모든 걷기 기록과 연결한 센서를 지우고, 통계와 건강 저장을 뺀 설정을 처음으로 돌려요. 되돌릴 수 없어요. {{healthStore}}에 저장된 기록은 그대로 남아요.',
+      '모든 걷기 기록과 연결한 기기를 지우고, 데이터 공유를 제외한 설정을 초기화해요. 되돌릴 수 없어요. {{healthStore}}에 저장된 기록은 그대로 남아요.',
     confirm: '모두 삭제',
   },
 };

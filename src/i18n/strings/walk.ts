@@ -38,7 +38,7 @@ const ko: typeof en = {
     title: '천천히 해도 괜찮아요.',
     reasons: {
       headphones: '이어폰 연결이 끊어져서 잠시 멈췄어요.',
-      relaunch: '걷는 동안 앱이 닫혔어요.\n멈춘 곳에서 이어 걸을 수 있어요.',
+      relaunch: '걷는 도중에 오솔이 종료됐어요.\n멈춘 곳에서 이어 걸을 수 있어요.',
     },
     restHeading: '숨 고르며 쉬기',
     restMinutes: '{{minutes}}분',

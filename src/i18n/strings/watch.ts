@@ -1,6 +1,6 @@
 const en = {
   title: 'Watch',
-  subtitle: 'With a watch, Osol tells you when to slow down.',
+  subtitle: 'Get a reminder to slow down when your heart rate is high.',
   notConnected: 'Not connected',
   appleWatch: {
     name: 'Apple Watch',
@@ -61,12 +61,12 @@ const en = {
 
 const ko: typeof en = {
   title: '워치',
-  subtitle: '워치를 차면 속도를 늦출 때를 알려 드려요.',
+  subtitle: '심박수가 높으면 천천히 걷도록 알려 드려요.',
   notConnected: '연결 안 됨',
   appleWatch: {
     name: 'Apple Watch',
     use: 'Apple Watch 사용',
-    installed: '걷기와 함께 시작하고, 워치의 다른 운동은 끝나요',
+    installed: '걷기를 시작하면 함께 켜지고, 워치에서 하던 운동은 종료돼요',
     notInstalled: 'iPhone의 Watch 앱에서 오솔을 먼저 설치해 주세요',
   },
   sensorHeading: '블루투스 워치·심박 벨트',
@@ -74,7 +74,7 @@ const ko: typeof en = {
   search: '기기 찾기',
   searchAgain: '다시 찾기',
   openSettings: '설정 열기',
-  forget: '이 기기 지우기',
+  forget: '기기 등록 해제',
   states: {
     idle: {
       title: '기기 추가',
@@ -82,7 +82,7 @@ const ko: typeof en = {
     },
     searching: {
       title: '찾고 있어요',
-      message: '기기를 착용한 채 휴대폰 가까이에 두세요.',
+      message: '기기를 착용하고 휴대폰을 가까이 두어 주세요.',
     },
     found: {
       title: '내 기기를 골라 주세요',

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../application/applicationContext';
+import { GradientBackground } from '../../components/GradientBackground';
 import { layoutStyles } from '../../components/layoutStyles';
-import { ListFrame, ListTitle, useListContentStyle } from '../../components/ListScreen';
-import { LoadingState, MessageState } from '../../components/MessageState';
+import { ListTitle, useListContentStyle } from '../../components/ListScreen';
+import { LoadingState } from '../../components/LoadingState';
+import { MessageState } from '../../components/MessageState';
 import { SectionHeading } from '../../components/SectionHeading';
+import { TopBar } from '../../components/TopBar';
+import { useScrollTracking } from '../../components/useScrollTracking';
 import type { Walk } from '../../model/walk';
 import { DeleteWalkDialog } from '../report/DeleteWalkDialog';
 import { useWalkList } from './useWalkList';
@@ -23,6 +28,7 @@ export function HistoryScreen() {
   const { t } = useTranslation('history');
   const { clock } = useServices();
   const contentStyle = useListContentStyle();
+  const { scrollOffset, handleScroll } = useScrollTracking();
   const walkList = useWalkList();
   const { walks, unsavedWalkIds } = useStore(walkList.store);
   const [revealedWalkId, setRevealedWalkId] = useState<string | null>(null);
@@ -60,13 +66,15 @@ export function HistoryScreen() {
   }
 
   return (
-    <ListFrame>
-      <FlatList
+    <GradientBackground>
+      <TopBar title={t('title')} scrollOffset={scrollOffset} />
+      <Animated.FlatList
         testID="walk-list"
         data={walks}
         renderItem={renderWalk}
         windowSize={RENDER_WINDOW_SIZE}
         onEndReached={walkList.loadNextPage}
+        onScroll={handleScroll}
         onScrollBeginDrag={() => setRevealedWalkId(null)}
         indicatorStyle="white"
         contentContainerStyle={contentStyle}
@@ -76,7 +84,7 @@ export function HistoryScreen() {
         ListFooterComponentStyle={[layoutStyles.column, styles.status]}
       />
       {deletion && <DeleteWalkDialog {...deletion} onClose={closeDeleteDialog} />}
-    </ListFrame>
+    </GradientBackground>
   );
 }
 

@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { getPlaylist } from '../../content/playlists';
 import { space } from '../../theme/tokens';
 import { MusicSheet } from './MusicSheet';
@@ -24,6 +25,7 @@ export function MusicControl() {
   const backgroundSound = useSettings((values) => values.backgroundSound);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isButtonCentered = useWindowDimensions().fontScale <= MAX_CENTERED_FONT_SCALE;
+  const isShortScreen = useIsShortScreen();
   const playlistName = t(`playlists.${playlistId}`);
   const soundCaption =
     backgroundSound &&
@@ -36,7 +38,7 @@ export function MusicControl() {
   }
 
   return (
-    <View style={[styles.row, isButtonCentered && styles.wideRow]}>
+    <View style={styles.row}>
       {isButtonCentered && <View style={styles.side} />}
       <IconButton
         icon={Music}
@@ -51,7 +53,7 @@ export function MusicControl() {
           style={styles.selection}
         >
           <View style={styles.shrink}>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant={isShortScreen ? 'footnote' : 'caption'} color="textSecondary">
               {playlistName}
             </AppText>
             {soundCaption && (
@@ -60,7 +62,7 @@ export function MusicControl() {
               </AppText>
             )}
           </View>
-          <Icon icon={ChevronDown} color="textSecondary" size={16} />
+          <Icon icon={ChevronDown} color="textSecondary" size={14} />
         </Touchable>
       </View>
       <MusicSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
@@ -75,8 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: space.sm,
   },
-  wideRow: { marginHorizontal: -space.md },
   side: { flex: 1 },
   shrink: { flexShrink: 1 },
-  selection: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: 10 },
+  selection: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 6 },
 });

@@ -6,7 +6,7 @@ import Music from 'lucide-react-native/icons/music';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import { getHealthStoreName } from '../settings/getHealthStoreName';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 import { InformationPage } from './InformationPage';
 import { NoticeList } from './NoticeList';
 

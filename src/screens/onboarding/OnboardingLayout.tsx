@@ -1,12 +1,12 @@
 import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings } from '../../application/applicationContext';
+import { useStackAnimation } from '../../components/motion';
 
 /** A stack of its own: back leads to the previous page, and finishing removes every page at once. */
 export function OnboardingLayout() {
-  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  const animation = useStackAnimation();
   const isDone = useSettings(({ onboardingDone }) => onboardingDone);
 
   useEffect(() => {

@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LandscapeScreen } from '../../components/landscape/Landscape';
+import { useHasElapsed } from '../../components/useHasElapsed';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { space } from '../../theme/tokens';
 import { NoticeList, type Notice } from '../information/NoticeList';
@@ -26,16 +27,6 @@ interface OnboardingPageProps {
   children?: ReactNode;
 }
 
-/** False at first, so that the second tap of a double tap cannot answer the page that it opened. */
-function useAcceptsTaps(): boolean {
-  const [acceptsTaps, setAcceptsTaps] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return acceptsTaps;
-}
-
 export function OnboardingPage({
   page,
   title,
@@ -45,7 +36,8 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps) {
   const { t } = useTranslation();
-  const acceptsTaps = useAcceptsTaps();
+  // The second tap of a double tap must not answer the page that the first one opened.
+  const acceptsTaps = useHasElapsed(DOUBLE_TAP_MS);
   const isShortScreen = useIsShortScreen();
 
   const heading = (

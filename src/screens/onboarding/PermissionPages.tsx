@@ -10,7 +10,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApplication } from '../../application/applicationContext';
-import { getHealthStoreName } from '../settings/getHealthStoreName';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 import { OnboardingPage } from './OnboardingPage';
 import { DOUBLE_TAP_MS, PAGE_NAMES } from './onboardingPages';
 

@@ -39,5 +39,5 @@ export function SafetyPage() {
 }
 
 const styles = StyleSheet.create({
-  divider: { marginTop: space.md },
+  divider: { marginTop: space.sm + space.xs },
 });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useApplication } from '../../application/applicationContext';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 import type { Walk } from '../../model/walk';
-import { getHealthStoreName } from './healthStoreName';
 
 interface DeleteWalkDialogProps {
   walk: Walk;

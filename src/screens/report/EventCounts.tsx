@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { formatNumber } from '../../i18n/formats';
+import { getLanguage } from '../../i18n/i18n';
 import { colors, radii, space } from '../../theme/tokens';
 import type { ReportFigures } from './reportFigures';
 
@@ -10,6 +11,8 @@ const COUNT_NAMES = ['stations', 'pauses', 'rests'] as const;
 
 export function EventCounts({ counts }: Pick<ReportFigures, 'counts'>) {
   const { t } = useTranslation('report');
+  // Korean puts a count after its noun.
+  const isLabelFirst = getLanguage() === 'ko';
   return (
     <View style={styles.row}>
       {COUNT_NAMES.map((name) => {
@@ -20,8 +23,8 @@ export function EventCounts({ counts }: Pick<ReportFigures, 'counts'>) {
             key={name}
             accessible
             role="group"
-            aria-label={`${value} ${label}`}
-            style={styles.tile}
+            aria-label={t('counts.description', { value, label })}
+            style={[styles.tile, isLabelFirst && styles.reversed]}
           >
             <AppText variant="figureSmall">{value}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -48,4 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.surface,
   },
+  reversed: { flexDirection: 'row-reverse' },
 });

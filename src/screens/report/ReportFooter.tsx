@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { navigateBack } from '../../components/BackIconButton';
 import { Button } from '../../components/Button';
+import { navigateBack } from '../../components/navigateBack';
 import type { Walk } from '../../model/walk';
 import { space } from '../../theme/tokens';
 import { DeleteWalkDialog } from './DeleteWalkDialog';

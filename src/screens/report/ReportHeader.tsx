@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useServices } from '../../application/applicationContext';
 import { AppText } from '../../components/AppText';
-import { BackIconButton } from '../../components/BackIconButton';
 import { LandscapeHeader } from '../../components/landscape/Landscape';
-import { layoutStyles } from '../../components/layoutStyles';
-import { useScreenInsets } from '../../components/useScreenInsets';
-import { formatLocalDate, getLocalDate } from '../../i18n/formats';
+import { formatLocalDate, getLocalDate, NO_BREAK_SPACE } from '../../i18n/formats';
 import type { Walk } from '../../model/walk';
-import { colors, sizes, space } from '../../theme/tokens';
-
-/** The scroll offsets between which the top bar's background fades in. */
-const BAR_FADE_OFFSETS = [0, 48];
-const NO_BREAK_SPACE = '\u00A0';
+import { sizes, space } from '../../theme/tokens';
 
 export function ReportHeader({ walk }: { walk: Walk }) {
   const { t } = useTranslation('report');
@@ -40,22 +32,6 @@ export function ReportHeader({ walk }: { walk: Walk }) {
   );
 }
 
-/** Keeps the back button in reach, and the scrolled report out from under the status bar. */
-export function ReportTopBar({ scrollOffset }: { scrollOffset: SharedValue<number> }) {
-  const insets = useScreenInsets();
-  const backgroundStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), BAR_FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
-  return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
-      <Animated.View style={[layoutStyles.overlay, styles.barBackground, backgroundStyle]} />
-      <View style={layoutStyles.column}>
-        <BackIconButton />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   dateLine: {
     minHeight: sizes.touchTarget,
@@ -64,10 +40,4 @@ const styles = StyleSheet.create({
   },
   title: { marginBottom: space.sm },
   date: { letterSpacing: 1.4 },
-  bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  barBackground: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-    backgroundColor: colors.background,
-  },
 });

@@ -1,12 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useApplication } from '../../application/applicationContext';
 import { layoutStyles } from '../../components/layoutStyles';
-import { ListFrame, useListContentStyle } from '../../components/ListScreen';
-import { LoadingState, MessageState } from '../../components/MessageState';
+import { ListScreen } from '../../components/ListScreen';
+import { LoadingState } from '../../components/LoadingState';
+import { MessageState } from '../../components/MessageState';
+import { TopBar } from '../../components/TopBar';
 import type { WalkRecord } from '../../model/walk';
 import { WalkReport } from './WalkReport';
 
@@ -39,9 +42,9 @@ function ReportLoader({ walkId }: { walkId: string }) {
   }, [isLoading, walkArchive, walkId]);
 
   if (state.status === 'loaded') return <WalkReport record={state.record} />;
+  if (isLoading) return <ReportPlaceholder />;
   return (
-    <MessageFrame>
-      {isLoading && <LoadingState />}
+    <ListScreen>
       {state.status === 'failed' && (
         <MessageState
           scene="settling"
@@ -58,17 +61,17 @@ function ReportLoader({ walkId }: { walkId: string }) {
           action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/history') }}
         />
       )}
-    </MessageFrame>
+    </ListScreen>
   );
 }
 
-function MessageFrame({ children }: { children: ReactNode }) {
-  const contentStyle = useListContentStyle();
+/** Has no gradient, which would flash before the report's landscape on a fast load. */
+function ReportPlaceholder() {
+  const scrollOffset = useSharedValue(0);
   return (
-    <ListFrame>
-      <ScrollView contentContainerStyle={[layoutStyles.column, contentStyle]}>
-        {children}
-      </ScrollView>
-    </ListFrame>
+    <View style={layoutStyles.fill}>
+      <TopBar scrollOffset={scrollOffset} />
+      <LoadingState />
+    </View>
   );
 }

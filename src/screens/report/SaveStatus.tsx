@@ -8,10 +8,10 @@ import { useApplication } from '../../application/applicationContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { NoticeCard } from '../../components/NoticeCard';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 import type { Walk } from '../../model/walk';
 import { space } from '../../theme/tokens';
-import { getHealthStoreName } from './healthStoreName';
-import { Notice } from './Notice';
 
 function getSavedStatus({ healthSaved, pendingHealthWrite, healthWriteFailed }: Walk) {
   if (healthSaved) return 'health';
@@ -35,20 +35,20 @@ export function SaveStatus({ walk }: { walk: Walk }) {
 
   if (isUnsaved) {
     return (
-      <Notice
+      <NoticeCard
         icon={CircleAlert}
         iconColor="overline"
         title={t('saveStatus.unsaved')}
         message={t('saveStatus.unsavedMessage')}
       >
         <Button variant="outlined" label={t('common:retry')} onPress={retrySave} />
-      </Notice>
+      </NoticeCard>
     );
   }
   return (
     <View style={styles.line}>
-      <Icon icon={Check} color="textSecondary" size={16} />
-      <AppText variant="caption" color="textSecondary" style={styles.text}>
+      <Icon icon={Check} color="textSecondary" size={14} />
+      <AppText variant="footnote" color="textSecondary" style={styles.text}>
         {t(`saveStatus.${getSavedStatus(walk)}`, { healthStore: getHealthStoreName() })}
       </AppText>
     </View>
@@ -56,6 +56,6 @@ export function SaveStatus({ walk }: { walk: Walk }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   text: { flexShrink: 1 },
 });

@@ -1,25 +1,26 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { layoutStyles } from '../../components/layoutStyles';
+import { TopBar } from '../../components/TopBar';
 import { useScreenInsets } from '../../components/useScreenInsets';
+import { useScrollTracking } from '../../components/useScrollTracking';
 import type { WalkRecord } from '../../model/walk';
 import { colors, space } from '../../theme/tokens';
 import { MoodPicker } from './MoodPicker';
 import { NoteField } from './NoteField';
 import { ReportFooter } from './ReportFooter';
-import { ReportHeader, ReportTopBar } from './ReportHeader';
+import { ReportHeader } from './ReportHeader';
 import { useNotificationPrompt } from './useNotificationPrompt';
 import { WalkSummary } from './WalkSummary';
 
 export function WalkReport({ record }: { record: WalkRecord }) {
+  const { t } = useTranslation('report');
   const insets = useScreenInsets();
   const scrollRef = useRef<Animated.ScrollView>(null);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
-    scrollOffset.set(contentOffset.y),
-  );
+  const { scrollOffset, handleScroll } = useScrollTracking();
   const layout = useRef({ viewportHeight: 0, noteBottomY: 0, isNoteFocused: false });
   useNotificationPrompt();
 
@@ -39,7 +40,7 @@ export function WalkReport({ record }: { record: WalkRecord }) {
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ReportTopBar scrollOffset={scrollOffset} />
+      <TopBar title={t('title')} scrollOffset={scrollOffset} overlaysContent />
       <Animated.ScrollView
         ref={scrollRef}
         testID="report-scroll-view"

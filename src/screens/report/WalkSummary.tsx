@@ -11,12 +11,12 @@ import {
   formatNumber,
   formatSpokenDuration,
 } from '../../i18n/formats';
+import { NoticeCard } from '../../components/NoticeCard';
 import type { WalkRecord } from '../../model/walk';
 import { space } from '../../theme/tokens';
 import { EventCounts } from './EventCounts';
 import { FigureRow } from './FigureRow';
 import { HeartRateChart } from './HeartRateChart';
-import { Notice } from './Notice';
 import { PhaseTimes } from './PhaseTimes';
 import { getReportFigures } from './reportFigures';
 import { createRouteGeometry } from './routeGeometry';
@@ -48,7 +48,7 @@ export const WalkSummary = memo(function WalkSummary({ record }: { record: WalkR
       />
       <View style={styles.cards}>
         {remark && (
-          <Notice
+          <NoticeCard
             icon={REMARK_ICONS[remark]}
             title={t(`${remark}.title`)}
             message={t(`${remark}.message`)}
@@ -57,7 +57,7 @@ export const WalkSummary = memo(function WalkSummary({ record }: { record: WalkR
         {route ? (
           <RouteMap route={route} distanceM={record.walk.distanceM} />
         ) : (
-          <Notice
+          <NoticeCard
             icon={MapPinOff}
             title={t('route.unavailableTitle')}
             message={t('route.unavailableMessage')}
@@ -72,5 +72,5 @@ export const WalkSummary = memo(function WalkSummary({ record }: { record: WalkR
 });
 
 const styles = StyleSheet.create({
-  cards: { gap: space.sm, marginTop: space.gutter },
+  cards: { gap: space.md, marginTop: space.gutter },
 });

@@ -7,7 +7,7 @@ import { hasRoute } from '../../walk/routeThumbnail';
 import type { Point } from './polyline';
 
 export const ROUTE_FRAME = { width: 342, height: 220, padding: 26 };
-export const MAX_ROUTE_POINT_COUNT = 500;
+const MAX_ROUTE_POINT_COUNT = 500;
 /** In frame units. It is doubled until the route fits `MAX_ROUTE_POINT_COUNT`. */
 const INITIAL_TOLERANCE = 0.25;
 

@@ -72,7 +72,7 @@ export function BreathCircle({ rest, turn }: { rest: RestState; turn: BreathTurn
       >
         <GlowCircle size={size - 2 * HALO_WIDTH} />
       </Animated.View>
-      <AppText variant="sentenceSmall" isCentered>
+      <AppText variant="sentenceSmall" isCentered style={styles.instruction}>
         {instruction}
       </AppText>
     </View>
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentSurface,
     borderRadius: radii.full,
   },
+  instruction: { paddingHorizontal: 2 * HALO_WIDTH },
   halo: {
     alignItems: 'center',
     justifyContent: 'center',

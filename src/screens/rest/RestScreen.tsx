@@ -31,7 +31,7 @@ export function RestScreen({ rest }: { rest: RestState }) {
   );
 
   return (
-    <LandscapeScreen scene="settling" dimming={0.6} showsTrail sky={circle}>
+    <LandscapeScreen scene="settling" dimming={0.6} showsTrail={!isShortScreen} sky={circle}>
       <View style={[styles.controls, isShortScreen && styles.shortControls]}>
         <View
           accessible

@@ -1,6 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useStackAnimation } from '../../components/motion';
 import { ToastHost } from '../../components/ToastHost';
 import { colors } from '../../theme/tokens';
 import { useWalkNavigation } from './useWalkNavigation';
@@ -11,7 +11,7 @@ const NAVIGATION_THEME = {
 };
 
 export function RootLayout() {
-  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+  const animation = useStackAnimation();
   useWalkNavigation();
 
   return (

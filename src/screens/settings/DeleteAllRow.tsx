@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApplication } from '../../application/applicationContext';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { Row } from '../../components/Rows';
-import { getHealthStoreName } from './getHealthStoreName';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 
 export function DeleteAllRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAll' });

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApplication, useSettings } from '../../application/applicationContext';
+import { NoticeCard } from '../../components/NoticeCard';
 import { SwitchRow } from '../../components/Rows';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { Settings } from '../../settings/settingsSchema';
+import { space } from '../../theme/tokens';
 import { BackgroundSoundRow } from '../sound/BackgroundSoundRow';
-import { SampleFailureNote } from '../sound/SoundNote';
 import { useSoundSample } from '../sound/useSoundSample';
 import { VoiceRow } from '../sound/VoiceRow';
 import { VolumeRow } from './VolumeRow';
 
 export function GuidanceSection() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'sound']);
   const { settings } = useApplication();
   const { voiceVol, duckVol, haptics } = useSettings((values) => values);
   const { playSample, failure } = useSoundSample();
@@ -35,7 +36,13 @@ export function GuidanceSection() {
         volume={duckVol}
         onChange={(volume) => changeMix({ duckVol: volume })}
       />
-      <SampleFailureNote failure={failure} />
+      {failure?.id === 'currentMix' && (
+        <NoticeCard
+          aria-live="polite"
+          message={t(`sound:sampleFailures.${failure.reason}`)}
+          style={{ marginTop: space.md }}
+        />
+      )}
       <VoiceRow />
       <BackgroundSoundRow />
       <SwitchRow

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useApplication, useSettings } from '../../application/applicationContext';
-import { SwitchRow } from '../../components/Rows';
-import { getHealthStoreName } from './getHealthStoreName';
+import { SwitchRow, TextRow } from '../../components/Rows';
+import { getHealthStoreName } from '../../i18n/getHealthStoreName';
 import type { PermissionState } from './usePermission';
 
 export function HealthWriteRow({ permission }: { permission: PermissionState }) {
@@ -10,23 +10,19 @@ export function HealthWriteRow({ permission }: { permission: PermissionState }) 
   const { settings } = useApplication();
   const isOn = useSettings(({ healthWrite }) => healthWrite);
   const { status } = permission;
-  const healthStore = getHealthStoreName();
-
-  function getCaption(): string {
-    if (status === 'unavailable') return t('unavailable', { healthStore });
-    const lacksPermission = status === 'requestable' || status === 'blocked';
-    return t(isOn && lacksPermission ? 'needsPermission' : 'caption');
-  }
+  const label = t('label', { healthStore: getHealthStoreName() });
+  const lacksPermission = status === 'requestable' || status === 'blocked';
 
   function changeHealthWrite(healthWrite: boolean): void {
     settings.updateSettings({ healthWrite });
     if (healthWrite && status === 'requestable') permission.requestPermission();
   }
 
+  if (status === 'unavailable') return <TextRow label={label} caption={t('unavailable')} />;
   return (
     <SwitchRow
-      label={t('label', { healthStore })}
-      caption={getCaption()}
+      label={label}
+      caption={t(isOn && lacksPermission ? 'needsPermission' : 'caption')}
       isOn={isOn}
       onChange={changeHealthWrite}
     />

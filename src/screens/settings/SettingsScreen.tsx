@@ -26,6 +26,9 @@ export function SettingsScreen() {
   const locationPermission = usePermission('location');
   const motionPermission = usePermission('motion');
   const notificationPermission = usePermission('notifications');
+  // Only Android 13 and later have this permission.
+  const showsNotifications =
+    notificationPermission.status !== null && notificationPermission.status !== 'unavailable';
 
   return (
     <ListScreen title={t('title')}>
@@ -41,9 +44,9 @@ export function SettingsScreen() {
       <PermissionRow {...healthPermission} />
       <PermissionRow {...locationPermission} />
       <PermissionRow {...motionPermission} />
-      <PermissionRow {...notificationPermission} />
+      {showsNotifications && <PermissionRow {...notificationPermission} />}
       <AppText variant="footnote" color="textSecondary" style={styles.note}>
-        {t('permissions.note')}
+        {t(showsNotifications ? 'permissions.noteWithNotifications' : 'permissions.note')}
       </AppText>
 
       <SectionHeading>{t('sections.privacy')}</SectionHeading>

@@ -1,8 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { RowContainer } from '../../components/Rows';
-import { layoutStyles } from '../../components/layoutStyles';
+import { TextRow } from '../../components/Rows';
 import { colors, sizes } from '../../theme/tokens';
 
 interface UnavailableVoiceRowProps {
@@ -11,24 +9,23 @@ interface UnavailableVoiceRowProps {
   isLoading: boolean;
 }
 
-/** Not a disabled `SelectableRow`, whose dimming would make the reason in its caption unreadable. */
 export function UnavailableVoiceRow({ label, caption, isLoading }: UnavailableVoiceRowProps) {
   return (
-    <RowContainer accessible role="radio" aria-checked={false} aria-disabled style={styles.row}>
-      <View style={layoutStyles.fill}>
-        <AppText color="textSecondary">{label}</AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {caption}
-        </AppText>
-      </View>
+    <TextRow
+      role="radio"
+      aria-checked={false}
+      aria-disabled
+      label={label}
+      labelColor="textSecondary"
+      caption={caption}
+    >
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors.textSecondary} style={styles.spinner} />
       )}
-    </RowContainer>
+    </TextRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
   spinner: { width: sizes.touchTarget },
 });

@@ -3,11 +3,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useApplication, useSettings } from '../../application/applicationContext';
 import { Button } from '../../components/Button';
+import { NoticeCard } from '../../components/NoticeCard';
 import { SelectableRow } from '../../components/Rows';
 import { VOICE_CHOICES, type VoiceChoice } from '../../model/sound';
 import { space } from '../../theme/tokens';
 import { SampleRow } from './SampleRow';
-import { SoundNote } from './SoundNote';
 import { UnavailableVoiceRow } from './UnavailableVoiceRow';
 import { usePhoneVoices } from './usePhoneVoices';
 import { useSoundSample } from './useSoundSample';
@@ -60,25 +60,27 @@ export function VoiceList() {
         {VOICE_CHOICES.map(renderRow)}
       </View>
       {availabilities.includes('notInstalled') && (
-        <SoundNote
+        <NoticeCard
+          aria-live="polite"
+          style={styles.notice}
           title={t('voice.install.title')}
           message={t(Platform.OS === 'android' ? 'voice.install.android' : 'voice.install.ios')}
         />
       )}
       {availabilities.includes('unknown') && (
-        <SoundNote title={t('voice.checkFailed.title')} message={t('voice.checkFailed.message')}>
-          <Button
-            variant="outlined"
-            label={t('common:retry')}
-            onPress={retryCheck}
-            style={styles.retryButton}
-          />
-        </SoundNote>
+        <NoticeCard
+          aria-live="polite"
+          style={styles.notice}
+          title={t('voice.checkFailed.title')}
+          message={t('voice.checkFailed.message')}
+        >
+          <Button variant="outlined" label={t('common:retry')} onPress={retryCheck} />
+        </NoticeCard>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  retryButton: { alignSelf: 'flex-start', marginTop: space.sm },
+  notice: { marginTop: space.md },
 });

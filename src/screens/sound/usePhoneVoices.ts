@@ -8,7 +8,7 @@ import type { VoiceChoice } from '../../model/sound';
 import type { SpeechVoice } from '../../services/speechSynthesizer';
 
 /** Longer than during a walk, where a cue is waiting: a speech engine can be slow to start. */
-export const VOICE_CHECK_TIMEOUT_MS = 8000;
+const VOICE_CHECK_TIMEOUT_MS = 8000;
 
 export type VoiceAvailability = 'available' | 'checking' | 'notInstalled' | 'unknown';
 

@@ -6,14 +6,15 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { GlowCircle } from '../../components/GlowCircle';
 import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layoutStyles';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { HeartSensor } from '../../services/heartSensorPairing';
 import { colors, radii, space } from '../../theme/tokens';
 import { getSensorName } from './getSensorName';
@@ -52,9 +53,7 @@ export function PairingCard({ state, sensor, children }: PairingCardProps) {
   const icon = ICONS[state];
   const isConnected = state === 'connected';
 
-  useEffect(() => {
-    if (state !== 'idle') AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [state, title, message]);
+  useAnnouncement(state === 'idle' ? null : `${title}. ${message}`);
 
   return (
     <View style={styles.container}>

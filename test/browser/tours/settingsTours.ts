@@ -37,6 +37,7 @@ export const SETTINGS_TOURS: Record<string, Tour> = {
       health: 'unavailable',
       location: 'blocked',
       motion: 'requestable',
+      notifications: 'unavailable',
     });
     await app
       .getControl('button', 'settings:permissions.names.location')

@@ -5,6 +5,8 @@ interface StateOptions {
   capturesAllPages?: boolean;
   /** A control is meant to be partly off screen, so the layout is not checked. */
   isSwiped?: boolean;
+  /** The page's timers and frames are paused in the middle of an animation. Screenshots only. */
+  isFrozen?: boolean;
 }
 
 /** Leads the app through related states, and calls `visitState` while each is on screen. */

@@ -15,6 +15,11 @@ const PHASE_SECONDS = {
   closing: 1120,
 };
 
+/** The time after which react-native-web reports a press. */
+const PRESS_DELAY_MS = 50;
+/** Fills a little more than half of the ring. */
+const PARTIAL_HOLD_MS = 540;
+
 export const WALK_TOURS: Record<string, Tour> = {
   async walk(app, visitState) {
     await app.launch();
@@ -28,6 +33,24 @@ export const WALK_TOURS: Record<string, Tour> = {
     await app.pressButton('walk:hold.label');
     await app.expectText('walk:hold.hint');
     await visitState('walk-hold-hint');
+  },
+
+  async hold(app, visitState) {
+    const { clock, mouse } = app.page;
+    await clock.install();
+    await app.launch();
+    await startWalk(app, 20);
+    await app.advanceClock(PHASE_SECONDS.closing * SECOND_MS);
+    await app.getControl('button', 'walk:hold.label').hover();
+    await app.waitUntilSettled();
+    await clock.pauseAt((await app.page.evaluate(() => Date.now())) + 10 * SECOND_MS);
+    await mouse.down();
+    // Two runs, since React renders the press between them.
+    await clock.runFor(PRESS_DELAY_MS);
+    await clock.runFor(PARTIAL_HOLD_MS);
+    await visitState('walk-hold', { isFrozen: true });
+    await mouse.up();
+    await clock.resume();
   },
 
   async pause(app, visitState) {

@@ -1,34 +1,36 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { colors, radii, space, type ColorName } from '../../theme/tokens';
+import { colors, radii, space, type ColorName } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
-interface NoticeProps {
-  icon: LucideIcon;
+interface NoticeCardProps extends ViewProps {
+  icon?: LucideIcon;
   iconColor?: ColorName;
-  title: string;
+  title?: string;
   message: string;
   /** An action below the message. */
   children?: ReactNode;
 }
 
-/** A card that explains why part of the report is missing or unusual. */
-export function Notice({
+/** Explains why something is missing or unusual, and what to do next. */
+export function NoticeCard({
   icon,
   iconColor = 'textSecondary',
   title,
   message,
   children,
-}: NoticeProps) {
+  style,
+  ...viewProps
+}: NoticeCardProps) {
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]} {...viewProps}>
       <View style={styles.row}>
-        <Icon icon={icon} color={iconColor} size={22} />
+        {icon && <Icon icon={icon} color={iconColor} size={22} />}
         <View accessible style={styles.text}>
-          <AppText variant="bodyMedium">{title}</AppText>
+          {title !== undefined && <AppText variant="bodyMedium">{title}</AppText>}
           <AppText variant="caption" color="textSecondary">
             {message}
           </AppText>

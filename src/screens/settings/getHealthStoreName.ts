@@ -1,9 +1,0 @@
-import { Platform } from 'react-native';
-
-import { i18n } from '../../i18n/i18n';
-
-export function getHealthStoreName(): string {
-  return i18n.t(Platform.OS === 'android' ? 'healthStores.android' : 'healthStores.ios', {
-    ns: 'settings',
-  });
-}
