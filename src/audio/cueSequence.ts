@@ -1,4 +1,5 @@
 import type { LoopPlayback } from '../services/audioOutput';
+import { waitForDelay, waitForPromise } from '../services/waiting';
 import type { BackgroundLoop } from './backgroundLoop';
 import {
   playCueClip,
@@ -8,7 +9,6 @@ import {
   type CueContext,
 } from './cueVoice';
 import { tryStartLoop } from './tryStartLoop';
-import { waitForDelay, waitForPromise } from './waiting';
 
 /** From the end of the voice to the end of ducking. */
 const DUCKING_RELEASE_MS = 500;

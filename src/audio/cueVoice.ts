@@ -1,9 +1,9 @@
 import { getCueText, type Cue } from '../model/cue';
 import type { AudioSession, PlaybackResult } from '../services/audioOutput';
 import type { Utterance } from '../services/speechSynthesizer';
+import { waitForPromise, waitForResult, type Interruption } from '../services/waiting';
 import type { AudioServices, AudioSettings } from './audioDependencies';
 import { PHONE_VOICE_LANGUAGES, selectPhoneVoice, type PhoneVoiceChoice } from './phoneVoices';
-import { waitForPromise, waitForResult, type Interruption } from './waiting';
 
 /** Added to the expected duration of a clip or utterance to give its timeout. */
 const COMPLETION_MARGIN_MS = 2000;

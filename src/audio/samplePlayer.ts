@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getCue } from '../content/cues';
 import type { Cue } from '../model/cue';
 import type { BackgroundSound, VoiceChoice } from '../model/sound';
+import { waitForDelay } from '../services/waiting';
 import type { AudioServices, AudioSettings } from './audioDependencies';
 import { FADE_IN_MS } from './backgroundLoop';
 import type { CueFailure } from './cueSequence';
-import { waitForDelay } from './waiting';
 import { openWalkAudio, type WalkAudio } from './walkAudio';
 
 const BACKGROUND_SAMPLE_MS = 7000;

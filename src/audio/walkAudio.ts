@@ -1,9 +1,9 @@
 import type { Cue } from '../model/cue';
 import type { Unsubscribe } from '../services/subscription';
+import { waitForDelay, waitForPromise } from '../services/waiting';
 import type { AudioServices, AudioSettings } from './audioDependencies';
 import { createBackgroundLoop } from './backgroundLoop';
 import { runCueSequence, SESSION_CHANGE_TIMEOUT_MS, type CueFailure } from './cueSequence';
-import { waitForDelay, waitForPromise } from './waiting';
 
 /** Short, because a headphone disconnect pauses the walk with the loop on the speaker. */
 const PAUSE_FADE_OUT_MS = 200;

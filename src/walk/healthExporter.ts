@@ -1,7 +1,7 @@
-import { waitForPromise } from '../audio/waiting';
 import { MINUTE_MS } from '../model/time';
 import type { Walk, WalkRecord } from '../model/walk';
 import type { Services } from '../services';
+import { waitForPromise } from '../services/waiting';
 import type { SettingsController } from '../settings/settingsController';
 import { createTaskQueue } from '../storage/taskQueue';
 import type { WalkArchive } from '../storage/walkArchive';

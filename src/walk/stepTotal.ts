@@ -1,8 +1,8 @@
-import { waitForPromise } from '../audio/waiting';
 import { SECOND_MS } from '../model/time';
 import type { Walk } from '../model/walk';
 import type { Services } from '../services';
 import type { StepInterval } from '../services/stepCounter';
+import { waitForPromise } from '../services/waiting';
 
 /** Checkpoints and the final save wait for the pedometer, which must not be able to block them. */
 const READ_TIMEOUT_MS = 2 * SECOND_MS;

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../application/applicationContext';
 import { selectPhoneVoice } from '../../audio/phoneVoices';
-import { waitForPromise } from '../../audio/waiting';
 import { useIsForeground } from '../../components/useIsForeground';
 import type { VoiceChoice } from '../../model/sound';
 import type { SpeechVoice } from '../../services/speechSynthesizer';
+import { waitForPromise } from '../../services/waiting';
 
 /** Longer than during a walk, where a cue is waiting: a speech engine can be slow to start. */
 const VOICE_CHECK_TIMEOUT_MS = 8000;

@@ -1,4 +1,4 @@
-import type { Clock } from '../services/clock';
+import type { Clock } from './clock';
 
 /** Why an operation ended without its own result. `failed` means that it threw or rejected. */
 export type Interruption = 'aborted' | 'failed' | 'timedOut';
