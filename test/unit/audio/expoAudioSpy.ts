@@ -1,4 +1,4 @@
-export const SESSION_CALL_MS = 10;
+const SESSION_CALL_MS = 10;
 
 /** Models expo-audio 57's AudioPlayer.swift and AudioPlayer.kt. A released player throws. */
 function createPlayerSpy(device, asset, options) {

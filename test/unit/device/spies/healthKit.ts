@@ -1,5 +1,5 @@
 export const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
-export const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
+const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
 export const MINDFUL_TYPE = 'HKCategoryTypeIdentifierMindfulSession';
 
 const AuthorizationStatus = { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 };
