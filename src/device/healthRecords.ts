@@ -1,7 +1,5 @@
 import { MINUTE_MS } from '../model/time';
-import type { RoutePoint, Walk } from '../model/walk';
-
-const MIN_ROUTE_POINT_COUNT = 2;
+import { hasRoute, type RoutePoint, type Walk } from '../model/walk';
 
 export interface DatedRoutePoint extends RoutePoint {
   date: Date;
@@ -36,5 +34,5 @@ export function selectRoutePoints(
     const isInOrder = previous ? date > previous.date : date >= start;
     if (isInOrder && date < end) points.push({ ...point, date });
   }
-  return points.length >= MIN_ROUTE_POINT_COUNT ? points : [];
+  return hasRoute(points) ? points : [];
 }

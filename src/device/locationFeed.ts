@@ -4,6 +4,7 @@ import type * as TaskManager from 'expo-task-manager';
 import { SECOND_MS } from '../model/time';
 import type { AppLifecycle } from '../services/appLifecycle';
 import type { LocationFeed, LocationFix } from '../services/locationFeed';
+import { createTaskQueue } from '../services/taskQueue';
 import { getNoticeContent } from './noticeContent';
 
 const TASK_NAME = 'walk-route';
@@ -45,7 +46,7 @@ export function createLocationFeed({
   appLifecycle,
 }: LocationFeedDependencies): LocationFeed {
   const listeners = new Set<(fix: LocationFix) => void>();
-  let pendingSynchronization = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function startUpdates() {
     if (!(await location.getForegroundPermissionsAsync()).granted) return;
@@ -75,9 +76,7 @@ export function createLocationFeed({
 
   /** Serialized, so that a stop cannot overtake a start. A walk continues without a route. */
   function synchronizeUpdates() {
-    pendingSynchronization = pendingSynchronization
-      .then(() => (listeners.size > 0 ? startUpdates() : stopUpdates()))
-      .catch(() => {});
+    enqueue(() => (listeners.size > 0 ? startUpdates() : stopUpdates())).catch(() => {});
   }
 
   taskManager.defineTask<LocationBatch | null>(TASK_NAME, async ({ data }) => {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../model/time';
 import type { Clock } from '../services/clock';
 import type { StatisticsClient } from '../services/statistics';
+import { waitForPromise } from '../services/waiting';
 
 const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -22,25 +23,18 @@ export function createStatisticsClient({
 
       // `AbortSignal.timeout` is a JavaScript timer, which stops on a locked Android phone.
       const abortController = new AbortController();
-      const cancelTimeout = clock.startTimeout(REQUEST_TIMEOUT_MS, () => abortController.abort());
-      const aborted = new Promise((resolve) => {
-        abortController.signal.addEventListener('abort', resolve);
-      });
-      try {
-        const response = fetch(url, {
+      // Statistics are best effort: a failed request is dropped.
+      const result = await waitForPromise({ clock, timeoutMs: REQUEST_TIMEOUT_MS }, () =>
+        fetch(url, {
           method: 'POST',
           headers: { 'Content-Type': 'application/json' },
           body: JSON.stringify({ length, bucket, restCount }),
           // A cookie would link one phone's walks to each other.
           credentials: 'omit',
           signal: abortController.signal,
-        });
-        await Promise.race([response, aborted]);
-      } catch {
-        // Statistics are best effort: a failed request is dropped.
-      } finally {
-        cancelTimeout();
-      }
+        }),
+      );
+      if (result === 'timedOut') abortController.abort();
     },
   };
 }

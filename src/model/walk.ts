@@ -109,3 +109,12 @@ export interface WalkRecord {
 export function countEvents(events: readonly WalkEvent[], type: WalkEventType): number {
   return events.filter((event) => event.type === type).length;
 }
+
+export function hasRoute(points: readonly RoutePoint[]): boolean {
+  return points.length >= 2;
+}
+
+/** True while the phase clock runs. */
+export function isWalkingStatus(status: WalkStatus): boolean {
+  return status === 'active' || status === 'closing';
+}

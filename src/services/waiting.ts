@@ -4,7 +4,7 @@ import type { Clock } from './clock';
 export type Interruption = 'aborted' | 'failed' | 'timedOut';
 
 export interface WaitOptions {
-  clock: Clock;
+  clock: Pick<Clock, 'startTimeout'>;
   timeoutMs: number;
   signal?: AbortSignal;
 }

@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SECOND_MS } from '../model/time';
 import type { Walk, WalkRecord } from '../model/walk';
 import type { CancelTimer, Clock } from '../services/clock';
+import { createTaskQueue } from '../services/taskQueue';
 import type { Toasts } from '../toasts/toasts';
 import { BufferedRepository } from './bufferedRepository';
-import { createTaskQueue } from './taskQueue';
 import { createWalkDraft, type WalkDraft } from './walkDraft';
 import type { WalkCursor, WalkRepository } from './walkRepository';
 

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../model/time';
 import type { Walk, WalkRecord } from '../model/walk';
 import type { Services } from '../services';
+import { createTaskQueue } from '../services/taskQueue';
 import { waitForPromise } from '../services/waiting';
 import type { SettingsController } from '../settings/settingsController';
-import { createTaskQueue } from '../storage/taskQueue';
 import type { WalkArchive } from '../storage/walkArchive';
 import type { Toasts } from '../toasts/toasts';
 

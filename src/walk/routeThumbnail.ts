@@ -1,13 +1,9 @@
-import type { RoutePoint } from '../model/walk';
+import { hasRoute, type RoutePoint } from '../model/walk';
 import { projectRoute } from './routeProjection';
 
 /** Part of the stored format: saved thumbnails are paths in a square of this size. */
 export const THUMBNAIL_SIZE = 100;
 const MAX_POINT_COUNT = 48;
-
-export function hasRoute(points: readonly RoutePoint[]): boolean {
-  return points.length >= 2;
-}
 
 /** A short SVG path, stored on the walk so that History reads no route points. */
 export function createRouteThumbnail(points: readonly RoutePoint[]): string | null {

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../model/time';
-import type { Walk, WalkRecord } from '../model/walk';
+import { isWalkingStatus, type Walk, type WalkRecord } from '../model/walk';
 import { createRouteThumbnail } from './routeThumbnail';
 
 const MAX_RECOVERY_AGE_MS = 2 * HOUR_MS;
@@ -22,7 +22,7 @@ function endInterruptedRest({ walk, events }: WalkRecord): void {
 export function reopenOnPause(record: WalkRecord, epochMs: number): void {
   const { walk, events } = record;
   endInterruptedRest(record);
-  if (walk.status === 'active' || walk.status === 'closing') {
+  if (isWalkingStatus(walk.status)) {
     events.push({ type: 'pause', atMs: walk.elapsedMs, value: null });
   }
   walk.status = 'paused';

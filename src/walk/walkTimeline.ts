@@ -1,5 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '../model/time';
-import type { RestMinutes, WalkEventType, WalkRecord } from '../model/walk';
+import {
+  isWalkingStatus,
+  type RestMinutes,
+  type WalkEventType,
+  type WalkRecord,
+} from '../model/walk';
 import { advancePhaseClock } from './phaseClock';
 import { getCurrentPhase, getPlanEndMs } from './phasePlan';
 
@@ -26,8 +31,7 @@ export class WalkTimeline {
   }
 
   isWalking(): boolean {
-    const { status } = this.record.walk;
-    return status === 'active' || status === 'closing';
+    return isWalkingStatus(this.record.walk.status);
   }
 
   isFinished(): boolean {

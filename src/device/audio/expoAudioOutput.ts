@@ -1,4 +1,5 @@
 import type { AudioOutput, AudioSession, LoopSound } from '../../services/audioOutput';
+import { createTaskQueue } from '../../services/taskQueue';
 import {
   createClipPlayer,
   createLoopPlayer,
@@ -45,7 +46,7 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
     backgroundTasks &&
     createIosKeepAlive(backgroundTasks, () => createLoopPlayer(library, soundAssets.silence, 1));
   const sessions = new Set<SessionState>();
-  let changeQueue = Promise.resolve();
+  const enqueueChange = createTaskQueue();
   let pendingChangeCount = 0;
 
   function getRequiredMode(): SessionMode {
@@ -63,7 +64,7 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
 
   function synchronizeMode(): Promise<void> {
     pendingChangeCount += 1;
-    changeQueue = changeQueue.then(async () => {
+    return enqueueChange(async () => {
       const mode = getRequiredMode();
       if (!modeController.isApplied(mode)) {
         keepAlive?.suspendLoop();
@@ -73,7 +74,6 @@ export function createExpoAudioOutput(dependencies: ExpoAudioOutputDependencies)
       pendingChangeCount -= 1;
       startPlayers();
     });
-    return changeQueue;
   }
 
   function shouldAbandonFocus(): boolean {

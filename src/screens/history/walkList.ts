@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Walk } from '../../model/walk';
-import { createTaskQueue } from '../../storage/taskQueue';
+import { createTaskQueue } from '../../services/taskQueue';
 import type { WalkArchive } from '../../storage/walkArchive';
 
 export const WALK_PAGE_SIZE = 30;

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '../../model/time';
 import {
   countEvents,
+  hasRoute,
   type HeartSample,
   type Phase,
   type PhaseSpan,
   type WalkRecord,
 } from '../../model/walk';
-import { hasRoute } from '../../walk/routeThumbnail';
 
 const VERY_SHORT_WALK_MS = 2 * MINUTE_MS;
 

@@ -1,9 +1,8 @@
 import simplify from 'simplify-js';
 
-import type { Phase, PhaseSpan, WalkRecord } from '../../model/walk';
+import { hasRoute, type Phase, type PhaseSpan, type WalkRecord } from '../../model/walk';
 import { STATION_MS } from '../../walk/phasePlan';
 import { projectRoute, type ProjectedPoint } from '../../walk/routeProjection';
-import { hasRoute } from '../../walk/routeThumbnail';
 import type { Point } from './polyline';
 
 export const ROUTE_FRAME = { width: 342, height: 220, padding: 26 };
