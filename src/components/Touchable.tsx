@@ -19,9 +19,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
       role="button"
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
+import { DOUBLE_TAP_MS } from '../../src/screens/onboarding/onboardingPages';
 import { SETTINGS_KEY } from '../../src/settings/settingsController';
 import { parseSettingsRecord } from '../../src/settings/settingsRecord';
 import { createFakePermissions } from '../fakes/fakePermissions';
@@ -120,6 +121,20 @@ test('the second tap of a double tap does not answer the next page', async () =>
 
   expect(screen).toHavePathname('/onboarding/location');
 });
+
+test.each(['Allow', 'Later'])(
+  '%s is disabled only while a double tap could reach it',
+  async (name) => {
+    await renderFreshInstall();
+    await advanceAnimations();
+
+    await pressButtonAsync('Continue');
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+
+    await advanceAnimations(DOUBLE_TAP_MS);
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  },
+);
 
 test('a double tap on the last page does not reach Home', async () => {
   await renderFreshInstall({ status: 'unavailable' });

@@ -37,7 +37,7 @@ export function OnboardingPage({
 }: OnboardingPageProps) {
   const { t } = useTranslation();
   // The second tap of a double tap must not answer the page that the first one opened.
-  const acceptsTaps = useHasElapsed(DOUBLE_TAP_MS);
+  const isDisabled = !useHasElapsed(DOUBLE_TAP_MS);
   const isShortScreen = useIsShortScreen();
 
   const heading = (
@@ -62,16 +62,14 @@ export function OnboardingPage({
       )}
       <NoticeList notices={notices} isCompact />
       {children}
-      <View
-        style={[
-          styles.actions,
-          { marginTop: isShortScreen ? space.xs : space.md },
-          !acceptsTaps && styles.ignoresTaps,
-        ]}
-      >
+      <View style={[styles.actions, { marginTop: isShortScreen ? space.xs : space.md }]}>
         <PageIndicator page={page} />
-        <Button {...primaryAction} style={styles.primaryAction} />
-        <Button variant="text" {...secondaryAction} />
+        <Button
+          {...primaryAction}
+          disabled={isDisabled}
+          style={[styles.action, styles.primaryAction]}
+        />
+        <Button variant="text" {...secondaryAction} disabled={isDisabled} style={styles.action} />
       </View>
     </LandscapeScreen>
   );
@@ -82,6 +80,7 @@ const styles = StyleSheet.create({
   heading: { marginVertical: space.gutter },
   shortSpacer: { height: space.sm },
   actions: { gap: space.xs },
-  ignoresTaps: { pointerEvents: 'none' },
+  // Overrides the disabled opacity, which would flash each time that a page opens.
+  action: { opacity: 1 },
   primaryAction: { marginTop: space.xs },
 });
